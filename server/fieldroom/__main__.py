@@ -1,0 +1,3 @@
+from fieldroom.cli import cli
+
+cli()

@@ -1,0 +1,41 @@
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fieldroom.assets.models import Asset, UploadState
+from fieldroom.core.errors import ConflictError, NotFoundError
+from fieldroom.folders.visibility import is_visible_to
+from fieldroom.organisations.models import Member
+
+
+async def get_visible_asset(
+    db: AsyncSession, member: Member, asset_id: UUID, *, include_deleted: bool = False
+) -> Asset:
+    asset = await db.scalar(
+        select(Asset).where(
+            Asset.id == asset_id, is_visible_to(Asset, member, include_deleted=include_deleted)
+        )
+    )
+    if asset is None:
+        raise NotFoundError("asset", asset_id)
+    return asset
+
+
+async def get_uploaded_asset(db: AsyncSession, member: Member, asset_id: UUID) -> Asset:
+    asset = await get_visible_asset(db, member, asset_id)
+    if asset.upload_state is not UploadState.DONE:
+        raise ConflictError("upload_incomplete", f"The upload of asset {asset_id} is incomplete.")
+    return asset
+
+
+def has_same_original(asset: Asset) -> ColumnElement[bool]:
+    """Match the original of `asset` and every member's edits of it."""
+    return (Asset.id == asset.original_id) | (Asset.version_of == asset.original_id)
+
+
+def is_in_version_stack(asset: Asset) -> ColumnElement[bool]:
+    """Match the versions that are listed, moved and deleted together with `asset`."""
+    return (
+        has_same_original(asset) & (Asset.owner_id == asset.owner_id) & Asset.deleted_at.is_(None)
+    )

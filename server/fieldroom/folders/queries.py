@@ -1,0 +1,56 @@
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import with_expression
+
+from fieldroom.assets.models import Asset, AssetKind
+from fieldroom.core.errors import NotFoundError
+from fieldroom.folders.models import Folder, LibraryItem
+from fieldroom.folders.visibility import is_visible_to
+from fieldroom.organisations.models import Member
+
+
+async def get_visible_folder(
+    db: AsyncSession, member: Member, folder_id: UUID, *, include_deleted: bool = False
+) -> Folder:
+    folder = await db.scalar(
+        select(Folder).where(
+            Folder.id == folder_id, is_visible_to(Folder, member, include_deleted=include_deleted)
+        )
+    )
+    if folder is None:
+        raise NotFoundError("folder", folder_id)
+    return folder
+
+
+def select_folder_summaries(member: Member) -> Select[Folder]:
+    is_listed = (Asset.folder_id == Folder.id) & ~Asset.is_superseded & is_visible_to(Asset, member)
+    asset_count = select(func.count()).select_from(Asset).where(is_listed)
+    cover_asset_id = (
+        select(Asset.id)
+        .where(is_listed, Asset.has_preview, Asset.kind != AssetKind.DOCUMENT)
+        .order_by(Asset.captured_at.desc())
+        .limit(1)
+    )
+    return (
+        select(Folder)
+        .where(is_visible_to(Folder, member))
+        .options(
+            with_expression(Folder.asset_count, asset_count.scalar_subquery()),
+            with_expression(Folder.cover_asset_id, cover_asset_id.scalar_subquery()),
+        )
+    )
+
+
+def select_subtree_ids(folder: Folder) -> Select[UUID]:
+    """Select the ids of `folder` and its descendants, including those in the trash."""
+    return select(Folder.id).where(Folder.path.contains([folder.id])).correlate(None)
+
+
+def build_subtree_conditions(folder: Folder) -> dict[type[LibraryItem], ColumnElement[bool]]:
+    """Return, for each table, the condition that matches `folder` and everything below it."""
+    return {
+        Folder: Folder.path.contains([folder.id]),
+        Asset: Asset.folder_id.in_(select_subtree_ids(folder)),
+    }

@@ -1,0 +1,20 @@
+from datetime import datetime
+from uuid import UUID
+
+from fieldroom.core.schemas import ApiModel
+from fieldroom.organisations.permissions import Role
+from fieldroom.organisations.schemas import Email
+
+
+class InvitationCreate(ApiModel):
+    id: UUID
+    email: Email
+    role: Role
+
+
+class InvitationRead(ApiModel):
+    id: UUID
+    email: str
+    role: Role
+    created_at: datetime
+    accepted_at: datetime | None

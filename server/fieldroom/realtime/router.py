@@ -1,0 +1,103 @@
+import asyncio
+import json
+from contextlib import suppress
+from typing import NoReturn
+
+from fastapi import APIRouter, WebSocket, WebSocketDisconnect
+from fastapi.security.utils import get_authorization_scheme_param
+
+from fieldroom.auth.tokens import AccessToken, authenticate_user
+from fieldroom.core.clock import get_utc_now
+from fieldroom.core.database import open_transaction
+from fieldroom.core.errors import ApiError, ForbiddenError
+from fieldroom.organisations.dependencies import load_member
+from fieldroom.realtime.connection import Connection
+from fieldroom.realtime.dispatch import dispatch_frame, parse_frame
+from fieldroom.realtime.hub import hub
+from fieldroom.realtime.schemas import Authenticate, CloseCode, FrameError, Ready
+
+HANDSHAKE_TIMEOUT_SECONDS = 10
+
+router = APIRouter()
+
+
+@router.websocket("/ws")
+async def serve_socket(websocket: WebSocket) -> None:
+    await websocket.accept()
+    with suppress(WebSocketDisconnect):
+        await websocket.close(await run_connection(websocket))
+
+
+async def run_connection(websocket: WebSocket) -> CloseCode:
+    try:
+        async with asyncio.timeout(HANDSHAKE_TIMEOUT_SECONDS):
+            await hub.subscribed.wait()
+            credentials = await read_credentials(websocket)
+            connection = await authenticate_connection(credentials)
+        token_lifetime = AccessToken.read_expiry(credentials.token) - get_utc_now()
+    except TimeoutError:
+        return CloseCode.RESYNC
+    except ApiError as error:
+        await websocket.send_text(FrameError.model_validate(error).model_dump_json())
+        return CloseCode.FORBIDDEN if isinstance(error, ForbiddenError) else CloseCode.UNAUTHORIZED
+
+    with hub.register_connection(connection):
+        connection.send_event(Ready())
+        return await exchange_frames(websocket, connection, token_lifetime.total_seconds())
+
+
+async def read_credentials(websocket: WebSocket) -> Authenticate:
+    if "Authorization" not in websocket.headers:
+        return parse_frame(Authenticate, await receive_frame(websocket))
+    _scheme, token = get_authorization_scheme_param(websocket.headers["Authorization"])
+    fields = {"type": "auth", "token": token, "orgId": websocket.headers.get("X-Org-Id")}
+    return parse_frame(Authenticate, json.dumps(fields))
+
+
+async def authenticate_connection(credentials: Authenticate) -> Connection:
+    async with open_transaction() as db:
+        user_id = await authenticate_user(db, credentials.token)
+        member = await load_member(db, credentials.org_id, user_id)
+    return Connection(member.org_id, member.user_id, member.role)
+
+
+async def exchange_frames(
+    websocket: WebSocket, connection: Connection, token_lifetime_seconds: float
+) -> CloseCode:
+    """Send and receive until either side closes the socket or the access token expires."""
+    tasks: list[asyncio.Future[CloseCode]] = [
+        asyncio.create_task(send_frames(websocket, connection)),
+        asyncio.create_task(handle_frames(websocket, connection)),
+    ]
+    try:
+        completed, _pending = await asyncio.wait(
+            [connection.close_code, *tasks],
+            timeout=token_lifetime_seconds,
+            return_when=asyncio.FIRST_COMPLETED,
+        )
+    finally:
+        for task in tasks:
+            task.cancel()
+    return completed.pop().result() if completed else CloseCode.UNAUTHORIZED
+
+
+async def send_frames(websocket: WebSocket, connection: Connection) -> NoReturn:
+    while True:
+        await websocket.send_text(await connection.outgoing_frames.get())
+
+
+async def handle_frames(websocket: WebSocket, connection: Connection) -> NoReturn:
+    while True:
+        frame = await receive_frame(websocket)
+        try:
+            # A close must not interrupt a handler between its commit and its events.
+            await asyncio.shield(dispatch_frame(connection, frame))
+        except ApiError as error:
+            connection.send_event(FrameError.model_validate(error))
+
+
+async def receive_frame(websocket: WebSocket) -> str | bytes:
+    message = await websocket.receive()
+    if message["type"] == "websocket.disconnect":
+        raise WebSocketDisconnect(message["code"])
+    return message.get("text") or message.get("bytes") or ""

@@ -1,0 +1,66 @@
+from uuid import UUID
+
+from fastapi import APIRouter
+
+from fieldroom.assets.models import Asset
+from fieldroom.assets.schemas import AssetRead
+from fieldroom.core.database import Database
+from fieldroom.core.pagination import Page, Paging, fetch_page
+from fieldroom.folders.models import Folder
+from fieldroom.folders.schemas import FolderRead
+from fieldroom.organisations.dependencies import CurrentMember
+from fieldroom.trash import service
+from fieldroom.trash.schemas import AssetRestore, TrashedAsset, TrashedFolder
+
+router = APIRouter(tags=["trash"])
+
+
+@router.delete("/assets/{asset_id}", status_code=204)
+async def delete_asset(db: Database, member: CurrentMember, asset_id: UUID) -> None:
+    await service.delete_asset(db, member, asset_id)
+
+
+@router.post("/assets/{asset_id}/restore")
+async def restore_asset(
+    db: Database, member: CurrentMember, asset_id: UUID, body: AssetRestore | None = None
+) -> AssetRead:
+    folder_id = body.folder_id if body else None
+    return AssetRead.model_validate(await service.restore_asset(db, member, asset_id, folder_id))
+
+
+@router.delete("/folders/{folder_id}", status_code=204)
+async def delete_folder(db: Database, member: CurrentMember, folder_id: UUID) -> None:
+    await service.delete_folder(db, member, folder_id)
+
+
+@router.post("/folders/{folder_id}/restore")
+async def restore_folder(db: Database, member: CurrentMember, folder_id: UUID) -> FolderRead:
+    return FolderRead.model_validate(await service.restore_folder(db, member, folder_id))
+
+
+@router.get("/trash/assets")
+async def list_trashed_assets(
+    db: Database, member: CurrentMember, paging: Paging
+) -> Page[TrashedAsset]:
+    return await fetch_page(
+        db,
+        service.select_restorable(Asset, member),
+        paging,
+        keys=[Asset.deleted_at, Asset.id],
+        descending=True,
+        serialize=TrashedAsset.model_validate,
+    )
+
+
+@router.get("/trash/folders")
+async def list_trashed_folders(
+    db: Database, member: CurrentMember, paging: Paging
+) -> Page[TrashedFolder]:
+    return await fetch_page(
+        db,
+        service.select_restorable(Folder, member),
+        paging,
+        keys=[Folder.deleted_at, Folder.id],
+        descending=True,
+        serialize=TrashedFolder.model_validate,
+    )

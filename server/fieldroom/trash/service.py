@@ -1,0 +1,126 @@
+from typing import TypeVar
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fieldroom.activity.models import Action
+from fieldroom.activity.service import record_activity
+from fieldroom.assets.models import Asset
+from fieldroom.assets.queries import get_visible_asset, is_in_version_stack
+from fieldroom.assets.service import move_asset, publish_asset_update
+from fieldroom.core.clock import get_utc_now
+from fieldroom.core.errors import ConflictError
+from fieldroom.folders.models import Folder, LibraryItem
+from fieldroom.folders.queries import build_subtree_conditions, get_visible_folder
+from fieldroom.folders.service import (
+    check_depth,
+    lock_folder_tree,
+    move_folder,
+    publish_folder_update,
+    require_subtree_ownership,
+)
+from fieldroom.folders.visibility import is_visible_to
+from fieldroom.organisations.models import Member
+from fieldroom.organisations.permissions import Permission
+
+ItemT = TypeVar("ItemT", bound=LibraryItem)
+
+
+class FolderInTrashError(ConflictError):
+    def __init__(self, item: LibraryItem) -> None:
+        super().__init__("folder_in_trash", f"The folder that contains {item.id} is in the trash.")
+
+
+def select_restorable(model: type[ItemT], member: Member) -> Select[ItemT]:
+    statement = select(model).where(
+        is_visible_to(model, member, include_deleted=True),
+        model.deleted_at.is_not(None),
+        model.deletion_root_id == model.id,
+    )
+    if member.has_permission(Permission.MANAGE_ALL_CONTENT):
+        return statement
+    return statement.where(model.owner_id == member.user_id)
+
+
+async def mark_deleted(
+    db: AsyncSession, model: type[LibraryItem], condition: ColumnElement[bool], root_id: UUID
+) -> None:
+    await db.execute(
+        update(model)
+        .where(condition, model.deleted_at.is_(None))
+        .values(deleted_at=get_utc_now(), deletion_root_id=root_id)
+    )
+
+
+async def mark_restored(db: AsyncSession, item: LibraryItem) -> None:
+    if item.deletion_root_id != item.id:
+        raise FolderInTrashError(item)
+    for model in (Folder, Asset):
+        await db.execute(
+            update(model)
+            .where(model.deletion_root_id == item.id)
+            .values(deleted_at=None, deletion_root_id=None)
+        )
+
+
+async def delete_asset(db: AsyncSession, member: Member, asset_id: UUID) -> None:
+    await lock_folder_tree(db, member.org_id)
+    asset = await get_visible_asset(db, member, asset_id, include_deleted=True)
+    member.require_ownership(asset)
+    if asset.deleted_at is not None:
+        return
+    await mark_deleted(db, Asset, is_in_version_stack(asset), asset.id)
+    record_activity(db, member, Action.ASSET_DELETED, asset.id, asset.title)
+    publish_asset_update(db, asset)
+
+
+async def restore_asset(
+    db: AsyncSession, member: Member, asset_id: UUID, folder_id: UUID | None
+) -> Asset:
+    await lock_folder_tree(db, member.org_id)
+    asset = await get_visible_asset(db, member, asset_id, include_deleted=True)
+    member.require_ownership(asset)
+    if asset.deleted_at is None:
+        return asset
+    await mark_restored(db, asset)
+    if folder_id is not None:
+        await move_asset(db, member, asset, folder_id)
+    elif (await db.get_one(Folder, asset.folder_id)).deleted_at is not None:
+        raise FolderInTrashError(asset)
+    record_activity(db, member, Action.ASSET_RESTORED, asset.id, asset.title)
+    publish_asset_update(db, asset)
+    return asset
+
+
+async def delete_folder(db: AsyncSession, member: Member, folder_id: UUID) -> None:
+    await lock_folder_tree(db, member.org_id)
+    folder = await get_visible_folder(db, member, folder_id, include_deleted=True)
+    member.require_ownership(folder)
+    if folder.deleted_at is not None:
+        return
+    await require_subtree_ownership(db, member, folder)
+    for model, is_in_subtree in build_subtree_conditions(folder).items():
+        await mark_deleted(db, model, is_in_subtree, folder.id)
+    record_activity(db, member, Action.FOLDER_DELETED, folder.id, folder.name)
+    publish_folder_update(db, folder)
+
+
+async def restore_folder(db: AsyncSession, member: Member, folder_id: UUID) -> Folder:
+    """Restore the folder with its contents. It becomes a bin when its parent is in the trash."""
+    await lock_folder_tree(db, member.org_id)
+    folder = await get_visible_folder(db, member, folder_id, include_deleted=True)
+    member.require_ownership(folder)
+    if folder.deleted_at is None:
+        return folder
+    restored_folders = (
+        await db.scalars(select(Folder).filter_by(deletion_root_id=folder.id))
+    ).all()
+    await mark_restored(db, folder)
+    if folder.parent_id and (await db.get_one(Folder, folder.parent_id)).deleted_at is not None:
+        await move_folder(db, member, folder, None)
+    for restored_folder in restored_folders:
+        check_depth(restored_folder)
+    record_activity(db, member, Action.FOLDER_RESTORED, folder.id, folder.name)
+    publish_folder_update(db, folder)
+    return folder

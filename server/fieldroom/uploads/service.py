@@ -1,0 +1,72 @@
+import asyncio
+import errno
+import hashlib
+from pathlib import Path
+from uuid import UUID
+
+import aiofiles
+import aiofiles.os
+from sqlalchemy import update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fieldroom.assets.models import Asset, UploadState
+from fieldroom.assets.queries import get_visible_asset, is_in_version_stack
+from fieldroom.assets.service import publish_asset_update
+from fieldroom.core.database import acquire_lock
+from fieldroom.core.errors import ConflictError, InvalidInputError, StorageFullError
+from fieldroom.core.storage import locate_asset_files, sync_parent_directories, sync_to_disk
+from fieldroom.organisations.models import Member
+from fieldroom.processing.tasks import process_asset
+from fieldroom.uploads.form import Chunk
+
+
+async def lock_upload(db: AsyncSession, asset_id: UUID) -> None:
+    await acquire_lock(db, f"upload:{asset_id}")
+
+
+async def append_chunk(db: AsyncSession, member: Member, asset_id: UUID, chunk: Chunk) -> Asset:
+    """Store `chunk` durably. `uploaded_bytes`, not the file's size, is the upload's offset."""
+    digest = await asyncio.to_thread(hashlib.sha256, chunk.data)
+    await lock_upload(db, asset_id)
+    asset = await get_visible_asset(db, member, asset_id)
+    if asset.upload_state is UploadState.DONE or chunk.offset != asset.uploaded_bytes:
+        detail = f"offset is {chunk.offset}, but {asset.uploaded_bytes} bytes are stored."
+        raise ConflictError("upload_offset_mismatch", detail)
+    if chunk.offset + len(chunk.data) > asset.size_bytes:
+        raise InvalidInputError("size_mismatch", f"chunk ends after sizeBytes {asset.size_bytes}.")
+    if digest.hexdigest() != chunk.sha256:
+        raise InvalidInputError("checksum_mismatch", "sha256 does not match the bytes of chunk.")
+
+    try:
+        await write_chunk(locate_asset_files(asset.file_key).original, chunk)
+    except OSError as error:
+        if error.errno in (errno.ENOSPC, errno.EDQUOT):
+            raise StorageFullError("storage_full", "The media directory is full.") from error
+        raise
+    asset.uploaded_bytes += len(chunk.data)
+    asset.upload_state = UploadState.UPLOADING
+    if asset.uploaded_bytes == asset.size_bytes:
+        await complete_upload(db, asset)
+    return asset
+
+
+async def write_chunk(path: Path, chunk: Chunk) -> None:
+    await aiofiles.os.makedirs(path.parent, exist_ok=True)
+    async with aiofiles.open(path, "r+b" if chunk.offset else "wb") as file:
+        await file.seek(chunk.offset)
+        await file.write(chunk.data)
+    await asyncio.to_thread(sync_to_disk, path)
+    if chunk.offset == 0:
+        await asyncio.to_thread(sync_parent_directories, path)
+
+
+async def complete_upload(db: AsyncSession, asset: Asset) -> None:
+    asset.upload_state = UploadState.DONE
+    if asset.version_of is not None:
+        await db.execute(
+            update(Asset)
+            .where(is_in_version_stack(asset), Asset.version_number < asset.version_number)
+            .values(is_superseded=True)
+        )
+    process_asset.enqueue_after_commit(db, asset.id)
+    publish_asset_update(db, asset)
