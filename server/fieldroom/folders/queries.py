@@ -4,7 +4,7 @@ from sqlalchemy import ColumnElement, Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import with_expression
 
-from fieldroom.assets.models import Asset, AssetKind
+from fieldroom.assets.models import Asset, AssetKind, UploadState
 from fieldroom.core.errors import NotFoundError
 from fieldroom.folders.models import Folder, LibraryItem
 from fieldroom.folders.visibility import is_visible_to
@@ -26,7 +26,11 @@ async def get_visible_folder(
 
 def select_folder_summaries(member: Member) -> Select[Folder]:
     is_listed = (Asset.folder_id == Folder.id) & ~Asset.is_superseded & is_visible_to(Asset, member)
-    asset_count = select(func.count()).select_from(Asset).where(is_listed)
+    asset_count = (
+        select(func.count())
+        .select_from(Asset)
+        .where(is_listed, Asset.upload_state == UploadState.DONE)
+    )
     cover_asset_id = (
         select(Asset.id)
         .where(is_listed, Asset.has_preview, Asset.kind != AssetKind.DOCUMENT)

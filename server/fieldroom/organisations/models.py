@@ -39,10 +39,12 @@ class Member(Base):
         if not self.has_permission(permission):
             raise ForbiddenError("permission_denied", f"Role {self.role} lacks {permission}.")
 
+    def can_manage(self, row: "OwnedRow") -> bool:
+        return row.owner_id == self.user_id or self.has_permission(Permission.MANAGE_ALL_CONTENT)
+
     def require_ownership(self, row: "OwnedRow") -> None:
-        """Refuse a member who neither owns `row` nor manages all content."""
-        if row.owner_id != self.user_id:
-            self.require_permission(Permission.MANAGE_ALL_CONTENT)
+        if not self.can_manage(row):
+            raise ForbiddenError("permission_denied", f"Another member owns {row.id}.")
 
 
 class OwnedRow(Base):

@@ -5,9 +5,9 @@ from fastapi import APIRouter, Request
 from fieldroom.assets.queries import get_visible_asset
 from fieldroom.core.database import Database
 from fieldroom.organisations.dependencies import CurrentMember
+from fieldroom.uploads import service
 from fieldroom.uploads.form import read_chunk
 from fieldroom.uploads.schemas import ChunkForm, UploadProgress
-from fieldroom.uploads.service import append_chunk
 
 router = APIRouter(prefix="/assets/{asset_id}/upload", tags=["uploads"])
 
@@ -24,11 +24,16 @@ async def get_upload(db: Database, member: CurrentMember, asset_id: UUID) -> Upl
     return UploadProgress(offset=asset.uploaded_bytes, upload_state=asset.upload_state)
 
 
+@router.delete("", status_code=204)
+async def cancel_upload(db: Database, member: CurrentMember, asset_id: UUID) -> None:
+    await service.cancel_upload(db, member, asset_id)
+
+
 @router.post("", openapi_extra={"requestBody": CHUNK_REQUEST_BODY})
 async def upload_chunk(
     db: Database, member: CurrentMember, asset_id: UUID, request: Request
 ) -> UploadProgress:
     # Returns the connection to the pool: a chunk can take a minute to arrive on a weak link.
     await db.commit()
-    asset = await append_chunk(db, member, asset_id, await read_chunk(request))
+    asset = await service.append_chunk(db, member, asset_id, await read_chunk(request))
     return UploadProgress(offset=asset.uploaded_bytes, upload_state=asset.upload_state)

@@ -9,6 +9,8 @@ import aiofiles.os
 from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from fieldroom.activity.models import Action
+from fieldroom.activity.service import record_activity
 from fieldroom.assets.models import Asset, UploadState
 from fieldroom.assets.queries import get_visible_asset, is_in_version_stack
 from fieldroom.assets.service import publish_asset_update
@@ -17,6 +19,7 @@ from fieldroom.core.errors import ConflictError, InvalidInputError, StorageFullE
 from fieldroom.core.storage import locate_asset_files, sync_parent_directories, sync_to_disk
 from fieldroom.organisations.models import Member
 from fieldroom.processing.tasks import process_asset
+from fieldroom.trash.purge import purge_assets
 from fieldroom.uploads.form import Chunk
 
 
@@ -48,6 +51,18 @@ async def append_chunk(db: AsyncSession, member: Member, asset_id: UUID, chunk: 
     if asset.uploaded_bytes == asset.size_bytes:
         await complete_upload(db, asset)
     return asset
+
+
+async def cancel_upload(db: AsyncSession, member: Member, asset_id: UUID) -> None:
+    """Delete the row outright, so that its owner can create it again in another folder."""
+    await lock_upload(db, asset_id)
+    asset = await get_visible_asset(db, member, asset_id, include_deleted=True)
+    member.require_ownership(asset)
+    if asset.upload_state is UploadState.DONE and asset.deleted_at is None:
+        raise ConflictError("upload_finished", f"The upload of asset {asset_id} has finished.")
+    record_activity(db, member, Action.ASSET_DELETED, asset.id, asset.title)
+    publish_asset_update(db, asset)
+    await purge_assets(db, Asset.id == asset.id)
 
 
 async def write_chunk(path: Path, chunk: Chunk) -> None:

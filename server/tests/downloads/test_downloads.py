@@ -2,6 +2,8 @@ from urllib.parse import unquote
 
 import pytest
 
+from tests.support.media import encode_image
+
 
 @pytest.fixture
 async def file_path(field, folder):
@@ -35,3 +37,21 @@ async def test_file_name_survives_the_download_header(field, folder, file_name):
     response = await field.get(f"/assets/{asset_id}/file")
 
     assert unquote(response.headers["Content-Disposition"]).endswith(file_name)
+
+
+@pytest.mark.parametrize("encoding", ["utf-8", "utf-8-sig", "utf-16"])
+async def test_text_preview_is_decoded(field, folder, encoding):
+    asset_id = await field.upload_file(folder, "Café 교량".encode(encoding), mime="text/plain")
+
+    assert await field.get_json(f"/assets/{asset_id}/text") == {"text": "Café 교량"}
+
+
+async def test_thumbnail_in_the_trash_is_served_to_its_owner_only(
+    field, analyst, folder, job_queue
+):
+    asset_id = await field.upload_file(folder, encode_image())
+    await job_queue.run_jobs()
+    await field.delete(f"/assets/{asset_id}")
+
+    assert (await field.get(f"/assets/{asset_id}/thumbnail")).status_code == 200
+    assert (await analyst.get(f"/assets/{asset_id}/thumbnail")).status_code == 404

@@ -33,11 +33,18 @@ async def test_other_organisation_does_not_see_a_shared_asset(field, foreign_adm
     assert (await foreign_admin.get(f"/assets/{asset.id}")).status_code == 404
 
 
-async def test_unfinished_upload_is_counted_for_its_owner_only(field, admin):
+async def test_unfinished_upload_is_listed_for_its_owner_only(field, admin):
     await create_asset(await create_folder(field.member), upload_state=UploadState.UPLOADING)
 
+    assert await field.list_values("/assets", "uploadState") == ["uploading"]
+    assert await admin.list_values("/assets", "uploadState") == []
+
+
+async def test_folder_counts_only_finished_uploads(field, folder):
+    await create_asset(folder)
+    await create_asset(folder, upload_state=UploadState.UPLOADING)
+
     assert await field.list_values("/folders", "assetCount") == [1]
-    assert await admin.list_values("/folders", "assetCount") == [0]
 
 
 async def test_cover_is_the_newest_asset_with_a_preview(field):

@@ -106,3 +106,17 @@ async def test_abandoned_upload_is_discarded_and_restarts(field, asset_id):
 
     assert not locate_asset_files(file_key).directory.exists()
     assert await field.get_json(f"/assets/{asset_id}/upload") == NOT_STARTED
+
+
+async def test_cancelled_upload_frees_its_id(field, private_folder, asset_id):
+    await field.send_chunk(asset_id, CONTENT[:4])
+
+    await field.delete(f"/assets/{asset_id}/upload")
+
+    assert (await field.declare_asset(private_folder, id=asset_id)).status_code == 201
+
+
+async def test_finished_upload_cannot_be_cancelled(field, asset_id):
+    await field.send_chunk(asset_id, CONTENT)
+
+    assert get_problem(await field.delete(f"/assets/{asset_id}/upload")) == (409, "upload_finished")
