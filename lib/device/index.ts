@@ -1,0 +1,22 @@
+import type { CameraComponent } from './camera';
+import type { FileStore } from './files';
+import type { Gallery } from './gallery';
+import type { LocationService } from './location';
+import type { Network } from './network';
+import type { SecureStore } from './secureStore';
+import type { Sharing } from './sharing';
+import type { SqliteConnection } from './sqlite';
+import type { ThumbnailGenerator } from './thumbnails';
+
+/** Everything that the app needs from the phone. The entry point supplies the implementation. */
+export interface Device {
+  Camera: CameraComponent;
+  files: FileStore;
+  gallery: Gallery;
+  location: LocationService;
+  network: Network;
+  openSqlite(): Promise<SqliteConnection>;
+  secureStore: SecureStore;
+  sharing: Sharing;
+  thumbnails: ThumbnailGenerator;
+}

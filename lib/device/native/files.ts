@@ -1,0 +1,67 @@
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+
+import type { FileStore } from '../files';
+
+function locateFile(path: string): File {
+  return new File(Paths.document, path);
+}
+
+/** Each temporary file has its own directory, so that it can keep a name that users recognise. */
+function createTemporaryFile(fileName: string): File {
+  const directory = new Directory(Paths.cache, 'temporary', randomUUID());
+  directory.create({ intermediates: true });
+  return new File(directory, fileName.replace(/[\\/:*?"<>|%#[\]]/g, '_'));
+}
+
+export const nativeFiles: FileStore = {
+  getUri: (path) => locateFile(path).uri,
+  hasFile: (path) => locateFile(path).exists,
+  getSize: async (uri) => new File(uri).size,
+
+  async storeFile(sourceUri, path) {
+    const destination = locateFile(path);
+    destination.parentDirectory.create({ intermediates: true, idempotent: true });
+    // A gallery original is copied first. The final rename is atomic, so `path` is never partial.
+    const isTemporary = sourceUri.startsWith(Paths.cache.uri);
+    const temporaryUri = isTemporary
+      ? sourceUri
+      : await nativeFiles.copyToTemporaryFile(sourceUri, destination.name);
+    await new File(temporaryUri).move(destination, { overwrite: true });
+  },
+
+  async readRange(path, offset, length) {
+    // `File.slice` would load the whole file.
+    const handle = locateFile(path).open(FileMode.ReadOnly);
+    try {
+      handle.offset = offset;
+      return handle.readBytes(length);
+    } finally {
+      handle.close();
+    }
+  },
+
+  async deleteFile(path) {
+    const file = locateFile(path);
+    if (file.exists) file.delete();
+  },
+
+  async writeTemporaryFile(fileName, bytes) {
+    const file = createTemporaryFile(fileName);
+    file.write(bytes);
+    return file.uri;
+  },
+
+  async copyToTemporaryFile(sourceUri, fileName) {
+    const file = createTemporaryFile(fileName);
+    await new File(sourceUri).copy(file);
+    return file.uri;
+  },
+
+  async downloadFile(url, fileName, headers) {
+    const file = await File.downloadFileAsync(url, createTemporaryFile(fileName), { headers });
+    return file.uri;
+  },
+
+  getFreeBytes: async () => Paths.availableDiskSpace,
+};

@@ -1,0 +1,40 @@
+import { Asset, AssetField, MediaType, Query, requestPermissionsAsync } from 'expo-media-library';
+
+import type { Gallery } from '../gallery';
+
+export const nativeGallery: Gallery = {
+  async requestAccess(mode) {
+    const permission = await requestPermissionsAsync(mode === 'write', ['photo', 'video']);
+    return permission.granted || permission.accessPrivileges === 'limited';
+  },
+
+  async listItems(offset, limit) {
+    const items = await new Query()
+      .within(AssetField.MEDIA_TYPE, [MediaType.IMAGE, MediaType.VIDEO])
+      .orderBy({ key: AssetField.MODIFICATION_TIME, ascending: false })
+      .limit(limit)
+      .offset(offset)
+      .exeForMetadata();
+    return items.map((item) => {
+      const isVideo = item.mediaType === MediaType.VIDEO;
+      return {
+        id: item.id,
+        fileName: item.filename ?? (isVideo ? 'video.mp4' : 'photo.jpg'),
+        createdAt: item.creationTime,
+        durationMs: isVideo ? (item.duration ?? 0) : null,
+      };
+    });
+  },
+
+  async readOriginal(id) {
+    const asset = new Asset(id);
+    const [uri, mediaType] = await Promise.all([asset.getUri(), asset.getMediaType()]);
+    // `getLocation` reads EXIF only. The server reads a video's location after the upload.
+    const location = mediaType === MediaType.IMAGE ? await asset.getLocation() : null;
+    return { uri, location: location && { lat: location.latitude, lng: location.longitude } };
+  },
+
+  async saveFile(uri) {
+    await Asset.create(uri);
+  },
+};

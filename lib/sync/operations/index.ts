@@ -1,0 +1,21 @@
+import type { OperationDescription, OperationHandler, OperationHandlers } from '../types';
+import { assetHandlers, type AssetOperation } from './assets';
+import { folderHandlers, type FolderOperation } from './folders';
+import { uploadHandlers, type UploadOperation } from './uploads';
+
+/** Every write that can wait offline. Operations are stored, so their shapes are a data format. */
+export type Operation = AssetOperation | FolderOperation | UploadOperation;
+
+const handlers: OperationHandlers<Operation> = {
+  ...assetHandlers,
+  ...folderHandlers,
+  ...uploadHandlers,
+};
+
+export function getHandler(operation: Operation): OperationHandler<Operation> {
+  return handlers[operation.type];
+}
+
+export function describeOperation(operation: Operation): OperationDescription {
+  return getHandler(operation).describe(operation);
+}

@@ -1,0 +1,20 @@
+import type { ServerEvent } from '@/lib/api';
+
+import type { QueryName } from './QueryInvalidator';
+
+/** Every query whose result depends on an asset or a folder. */
+export const LIBRARY_QUERIES: QueryName[] = [
+  'getAsset',
+  'listAssets',
+  'listAssetVersions',
+  'listFolderTree',
+  'listTrashedAssets',
+  'listTrashedFolders',
+];
+
+/** The queries that each socket event makes stale. */
+export const QUERIES_BY_EVENT: Partial<Record<ServerEvent['type'], QueryName[]>> = {
+  'asset.updated': LIBRARY_QUERIES,
+  'folder.updated': LIBRARY_QUERIES,
+  'member.updated': ['getMe', 'listMembers', 'listOrganisations', ...LIBRARY_QUERIES],
+};

@@ -1,0 +1,123 @@
+import { createHash, randomUUID } from 'node:crypto';
+
+import { FakeServer, refuse, respond, respondWithPage } from './FakeServer';
+
+function computeSha256(bytes: Uint8Array) {
+  return createHash('sha256').update(bytes).digest('hex');
+}
+
+/** Adds the folder, asset and upload endpoints, with the real server's idempotency rules. */
+export class FakeLibraryServer extends FakeServer {
+  readonly folders = new Map();
+  readonly assets = new Map();
+  readonly files = new Map<string, Buffer>();
+
+  constructor() {
+    super();
+    this.addRoute('GET /folder-tree', () => respondWithPage([...this.folders.values()]));
+    this.addRoute('POST /folders', ({ body }) =>
+      respond(this.folders.get(body.id) ?? this.addFolder(body)),
+    );
+    this.addRoute('PATCH /folders/:id', ({ body }, id) =>
+      respond(Object.assign(this.folders.get(id), body)),
+    );
+    this.addRoute('GET /assets', ({ query }) =>
+      respondWithPage(
+        [...this.assets.values()].filter(
+          ({ folderId }) => folderId === (query.get('folderId') ?? folderId),
+        ),
+      ),
+    );
+    this.addRoute('POST /assets', ({ body }) =>
+      this.folders.has(body.folderId)
+        ? respond(this.assets.get(body.id) ?? this.addAsset(body))
+        : refuse(404, 'folder_not_found'),
+    );
+    this.addAssetRoute('GET /assets/:id', (asset) => respond(asset));
+    this.addAssetRoute('PATCH /assets/:id', (asset, body) => respond(Object.assign(asset, body)));
+    this.addAssetRoute('DELETE /assets/:id(/upload)?', (asset) =>
+      respond(this.assets.delete(asset.id), 204),
+    );
+    this.addAssetRoute('GET /assets/:id/upload', (asset) => this.respondWithProgress(asset));
+    this.addAssetRoute('POST /assets/:id/upload', (asset, body) => this.appendChunk(asset, body));
+  }
+
+  addFolder(fields = {}) {
+    const folder = {
+      ...this.buildRow(),
+      name: 'Site',
+      parentId: null,
+      visibility: 'shared',
+      depth: 0,
+      storage: 'server',
+      assetCount: 0,
+      coverAssetId: null,
+      ...fields,
+    };
+    this.folders.set(folder.id, folder);
+    return folder;
+  }
+
+  addAsset(fields) {
+    const asset = {
+      ...this.buildRow(),
+      ownerName: 'Freya Murray',
+      visibility: 'shared',
+      kind: 'photo',
+      title: 'Photo',
+      fileName: 'photo.jpg',
+      mime: 'image/jpeg',
+      sizeBytes: 10,
+      sha256: null,
+      uploadState: 'pending',
+      processingState: 'pending',
+      hasPreview: false,
+      placeholderColor: null,
+      width: null,
+      height: null,
+      durationMs: null,
+      fps: null,
+      frameCount: null,
+      lat: null,
+      lng: null,
+      locationSource: 'embedded',
+      versionOf: null,
+      versionNumber: 1,
+      ...fields,
+      capturedAt: fields.capturedAt ?? new Date().toISOString(),
+    };
+    this.assets.set(asset.id, asset);
+    this.files.set(asset.id, Buffer.alloc(0));
+    return asset;
+  }
+
+  private buildRow() {
+    return {
+      id: randomUUID(),
+      orgId: this.organisation.id,
+      ownerId: this.userId,
+      createdAt: new Date().toISOString(),
+    };
+  }
+
+  private addAssetRoute(route, handler) {
+    this.addRoute(route, ({ body }, id) =>
+      this.assets.has(id) ? handler(this.assets.get(id), body) : refuse(404, 'asset_not_found'),
+    );
+  }
+
+  private respondWithProgress({ id, uploadState }) {
+    return respond({ offset: this.files.get(id).length, uploadState });
+  }
+
+  private appendChunk(asset, { offset, sha256, chunk }) {
+    const stored = this.files.get(asset.id);
+    if (Number(offset) !== stored.length) return refuse(409, 'upload_offset_mismatch');
+    if (computeSha256(chunk) !== sha256) return refuse(422, 'checksum_mismatch');
+    const file = Buffer.concat([stored, chunk]);
+    this.files.set(asset.id, file);
+    if (file.length === asset.sizeBytes)
+      Object.assign(asset, { uploadState: 'done', sha256: computeSha256(file) });
+    return this.respondWithProgress(asset);
+  }
+}

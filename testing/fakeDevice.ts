@@ -1,0 +1,78 @@
+import type { Device } from '@/lib/device';
+
+import { FakeFiles } from './FakeFiles';
+import { findServer } from './FakeServer';
+import { openMemorySqlite } from './sqlite';
+
+export function createFakeSecureStore() {
+  const items = new Map<string, string>();
+  const store = {
+    items,
+    isLocked: false,
+    getItem: async (key) => getUnlockedItems().get(key) ?? null,
+    setItem: async (key, value) => void getUnlockedItems().set(key, value),
+    deleteItem: async (key) => void getUnlockedItems().delete(key),
+  };
+  function getUnlockedItems() {
+    if (store.isLocked) throw new Error('The keychain is locked.');
+    return items;
+  }
+  return store;
+}
+
+function createFakeNetwork() {
+  const listeners = new Set<Function>();
+  return {
+    setCellular: (isCellular) => listeners.forEach((listener) => listener({ isCellular })),
+    watchState(listener) {
+      listeners.add(listener);
+      listener({ isCellular: false });
+      return () => listeners.delete(listener);
+    },
+    postForm: async ({ url, headers, fields, file }) =>
+      findServer(url).receiveRequest('POST', url, headers, {
+        ...fields,
+        [file.fieldName]: file.bytes,
+      }),
+    openSocket: (url) => findServer(url).openSocket(url),
+  };
+}
+
+function createFakeLocation() {
+  const listeners = new Set<Function>();
+  return {
+    listeners,
+    emitPosition: (fields) =>
+      listeners.forEach((listener) => listener({ accuracyM: 4, timestamp: Date.now(), ...fields })),
+    async watchPosition(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
+
+/** A phone in memory. Its storage survives a restart of the runtime. */
+export function createFakeDevice() {
+  const files = new FakeFiles();
+  const sqlite = openMemorySqlite();
+  async function createThumbnail() {
+    const uri = await files.writeTemporaryFile('thumbnail.jpg', Buffer.from('thumbnail'));
+    return { uri, source: { width: 400, height: 300, durationMs: null } };
+  }
+  return {
+    Camera: () => null,
+    files,
+    gallery: {
+      requestAccess: jest.fn(async () => true),
+      listItems: jest.fn(async () => []),
+      readOriginal: jest.fn(),
+      saveFile: jest.fn(),
+    },
+    location: createFakeLocation(),
+    network: createFakeNetwork(),
+    openSqlite: () => sqlite,
+    secureStore: createFakeSecureStore(),
+    sharing: { shareFile: jest.fn(), openFile: jest.fn() },
+    thumbnails: { createPhotoThumbnail: createThumbnail, createVideoThumbnail: createThumbnail },
+  } satisfies Device;
+}
