@@ -1,0 +1,48 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { buildTextSchema } from '@/lib/validation';
+
+import { Button } from './Button';
+import { Sheet } from './Sheet';
+import { FormTextField } from './TextField';
+import { showErrorToast } from './Toast';
+
+interface RenameSheetProps {
+  title: string;
+  name: string;
+  maxLength: number;
+  onSave(name: string): Promise<unknown>;
+  onClose(): void;
+}
+
+export function RenameSheet({
+  title,
+  name,
+  maxLength,
+  onSave,
+  onClose,
+}: RenameSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(z.object({ name: buildTextSchema(maxLength) })),
+    defaultValues: { name },
+  });
+  const submitForm = handleSubmit((values) => onSave(values.name).then(onClose, showErrorToast));
+  return (
+    <Sheet title={title} hasUnsavedChanges={formState.isDirty} onClose={onClose}>
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('common.name')}
+        selectTextOnFocus
+        returnKeyType="done"
+        onSubmitEditing={submitForm}
+      />
+      <Button label={t('common.save')} loading={formState.isSubmitting} onPress={submitForm} />
+    </Sheet>
+  );
+}

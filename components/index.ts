@@ -1,0 +1,45 @@
+export { Avatar } from './Avatar';
+export { Badge } from './Badge';
+export { Banner } from './Banner';
+export { BrandHero } from './Brand';
+export { Button } from './Button';
+export { Card } from './Card';
+export { Chip, ChipGroup } from './Chip';
+export { confirmAction, ConfirmDialogHost } from './ConfirmDialog';
+export { copyText } from './copyText';
+export { DateField, TimeField } from './DateTimeFields';
+export { ElapsedTimeBadge } from './ElapsedTimeBadge';
+export { EmptyState, ErrorState, PermissionDeniedState } from './EmptyState';
+export { FieldFrame } from './FieldFrame';
+export { BackButton, Header, TabHeader } from './Header';
+export { Icon, type IconName } from './Icon';
+export { IconButton, IconCircle, ToolButton } from './IconButton';
+export { ChoiceRow, ListRow, SwitchRow } from './ListRow';
+export { goBack, restartNavigation } from './navigation';
+export { OverlayHeader } from './OverlayHeader';
+export { ProfileLayout } from './ProfileLayout';
+export { ProgressBar } from './ProgressBar';
+export { QueryPlaceholder, type QueryStatus } from './QueryPlaceholder';
+export { RenameSheet } from './RenameSheet';
+export { Screen, ScreenContent, ScreenFooter, useListPadding } from './Screen';
+export { Section, SectionTitle } from './Section';
+export { Sheet } from './Sheet';
+export { ListSkeleton, Skeleton } from './Skeleton';
+export { Text } from './Text';
+export { FormTextField, TextField } from './TextField';
+export { TextTabs } from './TextTabs';
+export {
+  AlwaysDark,
+  type ColorName,
+  createThemedStyles,
+  darkTheme,
+  LightStatusBar,
+  lightTheme,
+  useColors,
+} from './theme';
+export { showErrorToast, showToast, ToastHost } from './Toast';
+export type { Tone } from './tones';
+export { Touchable } from './Touchable';
+export { type MenuAction, useActionMenu } from './useActionMenu';
+export { useDiscardGuard } from './useDiscardGuard';
+export { useHardwareBack } from './useHardwareBack';
