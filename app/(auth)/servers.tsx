@@ -1,0 +1,1 @@
+export { ServerListScreen as default } from '@/features/servers';

@@ -1,0 +1,1 @@
+export { FolderTreeScreen as default } from '@/features/library';

@@ -1,0 +1,2 @@
+export { RootLayout as default } from '@/features/shell';
+export { CrashScreen as ErrorBoundary } from '@/features/shell';

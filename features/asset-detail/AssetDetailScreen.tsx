@@ -1,0 +1,124 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import {
+  BackButton,
+  Banner,
+  Button,
+  goBack,
+  OverlayHeader,
+  Screen,
+  ScreenFooter,
+  showErrorToast,
+  Text,
+  ToolButton,
+  useListPadding,
+} from '@/components';
+import { spacing } from '@/constants/theme';
+import { AssetPlaceholderScreen, useAssetActions, useRouteAsset } from '@/features/assets';
+import { getFolderIcon, useFolderTree } from '@/features/folders';
+import { UploadBanner } from '@/features/uploads';
+import { useWorkspace } from '@/features/workspace';
+import { formatBytes, formatDateTime, joinDetails } from '@/lib/format';
+import type { LibraryAsset } from '@/lib/library/types';
+
+import { AssetHero } from './AssetHero';
+import { AssetMenuButton } from './AssetMenuButton';
+import { DetailsSection } from './DetailsSection';
+import { openWithOtherApp } from './fileActions';
+import { LocationSection } from './LocationSection';
+import { TextPreview } from './TextPreview';
+
+export function AssetDetailScreen(): ReactNode {
+  const { asset, query } = useRouteAsset();
+  return asset ? <AssetDetail asset={asset} /> : <AssetPlaceholderScreen query={query} />;
+}
+
+function AssetDetail({ asset }: { asset: LibraryAsset }): ReactNode {
+  const { t } = useTranslation();
+  const workspace = useWorkspace();
+  const contentPadding = useListPadding();
+  const { origin } = useLocalSearchParams<{ origin?: 'capture' }>();
+  const folder = useFolderTree().tree.findFolder(asset.folderId);
+  const actions = useAssetActions([asset], { onDeleted: goBack });
+  const isDocument = asset.kind === 'document';
+
+  function openDocument(): void {
+    openWithOtherApp(workspace, asset).catch(showErrorToast);
+  }
+
+  function openViewer(): void {
+    router.push({ pathname: '/asset/[assetId]/viewer', params: { assetId: asset.id } });
+  }
+
+  return (
+    <Screen edgeToEdge>
+      <ScrollView>
+        <AssetHero
+          asset={asset}
+          onPress={isDocument && !asset.remote?.hasPreview ? openDocument : openViewer}
+        />
+        <View style={[styles.content, contentPadding]}>
+          <View>
+            <Text variant="heading" role="heading" selectable>
+              {asset.title}
+            </Text>
+            <Text variant="caption" color="onSurfaceVariant">
+              {joinDetails(
+                formatDateTime(asset.capturedAt),
+                asset.remote?.ownerName,
+                asset.width !== null && `${asset.width} × ${asset.height}`,
+                formatBytes(asset.sizeBytes),
+              )}
+            </Text>
+          </View>
+          <View style={styles.tools}>
+            {isDocument && (
+              <ToolButton
+                icon="open-outline"
+                tone="inverse"
+                label={t('assets.openWith')}
+                onPress={openDocument}
+              />
+            )}
+            {actions.buttons}
+          </View>
+          <UploadBanner asset={asset} />
+          {folder?.visibility === 'private' && (
+            <Banner
+              icon={getFolderIcon(folder)}
+              message={t('assets.notShared')}
+              action={
+                actions.canManage
+                  ? { label: t('common.move'), onPress: actions.startMove }
+                  : undefined
+              }
+            />
+          )}
+          {asset.mime.startsWith('text/') && asset.remote?.uploadState === 'done' && (
+            <TextPreview assetId={asset.id} />
+          )}
+          <LocationSection asset={asset} canManage={actions.canManage} />
+          <DetailsSection asset={asset} />
+        </View>
+      </ScrollView>
+      <OverlayHeader>
+        <BackButton tone="overlay" />
+        <AssetMenuButton asset={asset} canManage={actions.canManage} />
+      </OverlayHeader>
+      {origin === 'capture' && (
+        <ScreenFooter>
+          <Button tone="live" icon="camera" label={t('assets.backToCamera')} onPress={goBack} />
+        </ScreenFooter>
+      )}
+      {actions.sheet}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md },
+  tools: { flexDirection: 'row', marginTop: spacing.xs },
+});

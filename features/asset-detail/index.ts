@@ -1,0 +1,1 @@
+export { AssetDetailScreen } from './AssetDetailScreen';

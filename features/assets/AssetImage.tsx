@@ -1,0 +1,111 @@
+import { Image, type ImageContentFit } from 'expo-image';
+import type { ReactNode } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { Icon, type IconName, useColors } from '@/components';
+import { ServerImage, useUserData, useWorkspace } from '@/features/workspace';
+import type { AssetKind } from '@/lib/api';
+import type { LibraryAsset } from '@/lib/library/types';
+
+const FADE_DURATION_MS = 120;
+const KIND_ICONS: Record<AssetKind, IconName> = {
+  photo: 'image',
+  video: 'videocam',
+  clip: 'cut',
+  document: 'document-text',
+};
+
+interface AssetImageProps {
+  asset: LibraryAsset;
+  variant?: 'thumbnail' | 'preview';
+  contentFit?: ImageContentFit;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Shows the phone's copy if there is one, else the server's image, else an icon for the kind. */
+export function AssetImage({
+  asset,
+  variant = 'thumbnail',
+  contentFit = 'cover',
+  style,
+}: AssetImageProps): ReactNode {
+  const colors = useColors();
+  const { device, deviceFiles } = useWorkspace();
+  const { deviceCopy, remote, kind } = asset;
+  const isDocument = kind === 'document';
+  const imageProps = {
+    contentFit,
+    contentPosition: isDocument && contentFit === 'cover' ? 'top' : 'center',
+    transition: FADE_DURATION_MS,
+    accessibilityLabel: '',
+    style: StyleSheet.absoluteFill,
+  } as const;
+  const placeholderColor =
+    remote?.placeholderColor ?? (isDocument ? colors.primaryContainer : colors.surfaceVariant);
+
+  function renderContent(): ReactNode {
+    if (deviceCopy?.thumbnailPath) {
+      const showsOriginal = variant === 'preview' && kind === 'photo';
+      const uri = showsOriginal
+        ? deviceFiles.getOriginalUri(deviceCopy)
+        : device.files.getUri(deviceCopy.thumbnailPath);
+      return (
+        <Image source={{ uri }} recyclingKey={asset.id} cachePolicy="memory" {...imageProps} />
+      );
+    }
+    if (remote?.hasPreview) {
+      return <ServerImage path={`/assets/${asset.id}/${variant}`} {...imageProps} />;
+    }
+    return (
+      <Icon
+        name={KIND_ICONS[kind]}
+        size={variant === 'preview' ? 64 : 30}
+        color={isDocument ? 'primary' : 'outline'}
+      />
+    );
+  }
+
+  return (
+    <View
+      style={[styles.frame, contentFit === 'cover' && { backgroundColor: placeholderColor }, style]}
+    >
+      {renderContent()}
+    </View>
+  );
+}
+
+/** The thumbnail of an asset that is known only by its id, such as a folder's cover. */
+export function CoverImage({
+  assetId,
+  style,
+}: {
+  assetId: string | null;
+  style?: StyleProp<ViewStyle>;
+}): ReactNode {
+  const colors = useColors();
+  const { files } = useWorkspace().device;
+  const thumbnailPath = useUserData((data) => data.assets.get(assetId ?? '')?.thumbnailPath);
+  return (
+    <View style={[styles.frame, { backgroundColor: colors.primaryContainer }, style]}>
+      <Icon name="folder" size={36} color="accent" />
+      {!!thumbnailPath && (
+        <Image
+          source={{ uri: files.getUri(thumbnailPath) }}
+          accessibilityLabel=""
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {!thumbnailPath && !!assetId && (
+        <ServerImage
+          path={`/assets/${assetId}/thumbnail`}
+          accessibilityLabel=""
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+});

@@ -1,0 +1,12 @@
+export { AssetGrid } from './AssetGrid';
+export { AssetImage, CoverImage } from './AssetImage';
+export { AssetPlaceholderScreen } from './AssetPlaceholderScreen';
+export { confirmSharing } from './assetPrompts';
+export { AssetRow } from './AssetRow';
+export { AssetTile } from './AssetTile';
+export { openAsset } from './openAsset';
+export { useAsset, useRouteAsset } from './useAsset';
+export { useAssetActions } from './useAssetActions';
+export { type AssetList, useAssetList } from './useAssetList';
+export { useMergedAssets } from './useMergedAssets';
+export { type UploadStatus, useUploadStatus } from './useUploadStatus';

@@ -1,0 +1,3 @@
+export { OrganisationPickerScreen } from './OrganisationPickerScreen';
+export { useOrganisationSync } from './organisations';
+export { SignInCallbackScreen, SignInScreen } from './SignInScreen';

@@ -1,0 +1,148 @@
+import type { CameraType } from 'expo-camera';
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking, StyleSheet, View } from 'react-native';
+
+import {
+  BackButton,
+  Chip,
+  ElapsedTimeBadge,
+  Header,
+  IconButton,
+  LightStatusBar,
+  OverlayHeader,
+  PermissionDeniedState,
+  Screen,
+  showToast,
+} from '@/components';
+import { palette, radius } from '@/constants/theme';
+import { getFolderIcon, useDestination } from '@/features/folders';
+import type { CameraHandle } from '@/lib/device/camera';
+import { describePosition, useCurrentPosition } from '@/lib/device/useCurrentPosition';
+import { useDevicePermission } from '@/lib/device/useDevicePermission';
+
+import { CaptureControls } from './CaptureControls';
+import type { Capture } from './saveCapture';
+import { useShutter } from './useShutter';
+import { Viewfinder } from './Viewfinder';
+
+const FLASH_MODES = {
+  off: { icon: 'flash-off', next: 'auto' },
+  auto: { icon: 'flash-outline', next: 'on' },
+  on: { icon: 'flash', next: 'off' },
+} as const;
+
+export function CaptureScreen(): ReactNode {
+  const { t } = useTranslation();
+  const permission = useDevicePermission('camera', { request: true });
+  if (permission === 'granted') return <CameraScreen />;
+  return (
+    <Screen>
+      <Header title={t('capture.title')} leading={<BackButton icon="close" />} />
+      {permission === 'denied' && (
+        <PermissionDeniedState
+          icon="camera-outline"
+          title={t('capture.deniedTitle')}
+          message={t('capture.deniedMessage')}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function CameraScreen(): ReactNode {
+  const { t } = useTranslation();
+  const isFocused = useIsFocused();
+  const cameraRef = useRef<CameraHandle>(null);
+  const [kind, setKind] = useState<Capture['kind']>('photo');
+  const [facing, setFacing] = useState<CameraType>('back');
+  const [flash, setFlash] = useState<keyof typeof FLASH_MODES>('off');
+  const [isCameraReady, setIsCameraReady] = useState(false);
+  const microphone = useDevicePermission('microphone', { request: kind === 'video' });
+  const location = useCurrentPosition({ enabled: true });
+  const destination = useDestination(useLocalSearchParams<{ folderId?: string }>().folderId);
+  const shutter = useShutter({
+    cameraRef,
+    position: location.position,
+    canLocate: location.permission === 'granted',
+    resolveDestination: destination.resolveDestination,
+  });
+
+  // The camera is released while another screen covers this one.
+  if (!isFocused && isCameraReady) setIsCameraReady(false);
+
+  return (
+    <Screen edgeToEdge>
+      <LightStatusBar />
+      <View style={styles.frame}>
+        {isFocused && (
+          <Viewfinder
+            ref={cameraRef}
+            mode={kind === 'photo' ? 'picture' : 'video'}
+            facing={facing}
+            flash={flash}
+            enableTorch={kind === 'video' && flash === 'on'}
+            mute={microphone !== 'granted'}
+            onCameraReady={() => setIsCameraReady(true)}
+            onMountError={() => showToast(t('capture.unavailable'))}
+          >
+            {kind === 'video' && microphone === 'denied' && (
+              <Chip
+                tone="overlay"
+                icon="mic-off"
+                label={t('capture.microphoneOff')}
+                onPress={() => Linking.openSettings()}
+              />
+            )}
+            <Chip
+              tone="overlay"
+              icon={location.position ? 'location' : 'location-outline'}
+              label={describePosition(location.position, location.permission)}
+              onPress={location.permission === 'denied' ? () => Linking.openSettings() : undefined}
+            />
+          </Viewfinder>
+        )}
+      </View>
+      <OverlayHeader>
+        <BackButton icon="close" tone="overlay" />
+        {shutter.recordingStartTime ? (
+          <ElapsedTimeBadge label={t('capture.recording')} startTime={shutter.recordingStartTime} />
+        ) : (
+          <Chip
+            tone="overlay"
+            icon={getFolderIcon(destination.folder)}
+            trailingIcon="chevron-down"
+            label={destination.folder.name}
+            aria-label={t('capture.destination', { name: destination.folder.name })}
+            onPress={destination.chooseFolder}
+          />
+        )}
+        <IconButton
+          icon={FLASH_MODES[flash].icon}
+          tone="overlay"
+          label={t(`capture.flash.${flash}`)}
+          onPress={() => setFlash(FLASH_MODES[flash].next)}
+        />
+      </OverlayHeader>
+      <CaptureControls
+        kind={kind}
+        shutter={shutter}
+        isCameraReady={isCameraReady}
+        onChangeKind={setKind}
+        onFlip={() => setFacing(facing === 'back' ? 'front' : 'back')}
+      />
+      {destination.sheet}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    flex: 1,
+    overflow: 'hidden',
+    borderBottomLeftRadius: radius.sheet,
+    borderBottomRightRadius: radius.sheet,
+    backgroundColor: palette.black,
+  },
+});

@@ -1,0 +1,12 @@
+export {
+  describeFolderAudience,
+  describeFolderContents,
+  formatFolderPath,
+  getFolderIcon,
+} from './folderLabels';
+export { FolderPickerSheet } from './FolderPickerSheet';
+export { FolderTreeList } from './FolderTreeList';
+export { FolderTreeProvider, useFolderTree } from './FolderTreeProvider';
+export { StorageTabs } from './StorageTabs';
+export { useDestination } from './useDestination';
+export { useFolderActions } from './useFolderActions';

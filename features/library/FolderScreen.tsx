@@ -1,0 +1,110 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import {
+  EmptyState,
+  goBack,
+  Header,
+  IconButton,
+  QueryPlaceholder,
+  Screen,
+  useActionMenu,
+} from '@/components';
+import { radius, spacing } from '@/constants/theme';
+import { AssetGrid, useAssetList } from '@/features/assets';
+import { describeFolderContents, useFolderActions, useFolderTree } from '@/features/folders';
+import { useImport } from '@/features/importing';
+import { UploadSummaryCard } from '@/features/uploads';
+import { OfflineBanner } from '@/features/workspace';
+import type { LibraryFolder } from '@/lib/library/types';
+
+import { Breadcrumbs } from './Breadcrumbs';
+import { NoAssetsState } from './NoAssetsState';
+import { SubfolderGrid } from './SubfolderGrid';
+
+export function FolderScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { folderId } = useLocalSearchParams<{ folderId: string }>();
+  const { tree, isLoaded, query } = useFolderTree();
+  const folder = tree.findFolder(folderId);
+  if (folder) return <FolderContents key={folder.id} folder={folder} />;
+  return (
+    <Screen>
+      <Header title={t('library.title')} />
+      {isLoaded ? (
+        <EmptyState icon="folder-outline" title={t('errors.folder_not_found')} />
+      ) : (
+        <QueryPlaceholder query={query} />
+      )}
+    </Screen>
+  );
+}
+
+function FolderContents({ folder }: { folder: LibraryFolder }): ReactNode {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  const { tree } = useFolderTree();
+  const list = useAssetList(folder.storage, folder.id);
+  const folderActions = useFolderActions();
+  const importing = useImport(folder.id);
+  const showMenu = useActionMenu();
+  const subfolders = tree.listChildren(folder.id);
+
+  const header = (
+    <View style={styles.header}>
+      <Breadcrumbs folder={folder} />
+      <UploadSummaryCard />
+      {subfolders.length > 0 && (
+        <SubfolderGrid
+          folders={subfolders}
+          onLongPress={(child) => showMenu(child.name, folderActions.listActions(child))}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <Screen>
+      <Header title={folder.name} subtitle={describeFolderContents(tree, folder)}>
+        <IconButton icon="add" label={t('importing.title')} onPress={importing.startImport} />
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={t('common.more')}
+          onPress={() => showMenu(folder.name, folderActions.listActions(folder, goBack))}
+        />
+      </Header>
+      <OfflineBanner />
+      <AssetGrid
+        list={list}
+        isGroupedByDay
+        header={header}
+        emptyState={
+          subfolders.length > 0 ? null : <NoAssetsState onImport={importing.startImport} />
+        }
+      />
+      <IconButton
+        icon="camera"
+        tone="live"
+        size={60}
+        label={t('capture.title')}
+        style={[styles.captureButton, { bottom: bottom + spacing.page }]}
+        onPress={() => router.push({ pathname: '/capture', params: { folderId: folder.id } })}
+      />
+      {folderActions.sheet}
+      {importing.sheet}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: 10, paddingHorizontal: spacing.page },
+  captureButton: {
+    position: 'absolute',
+    right: spacing.page,
+    borderRadius: radius.full,
+    boxShadow: '0 4px 14px rgba(0, 0, 0, 0.25)',
+  },
+});

@@ -1,0 +1,78 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, Screen, SectionTitle, TabHeader, useActionMenu } from '@/components';
+import { spacing } from '@/constants/theme';
+import { AssetGrid, useAssetList } from '@/features/assets';
+import { StorageTabs, useFolderActions, useFolderTree } from '@/features/folders';
+import { useImport } from '@/features/importing';
+import { UploadSummaryCard } from '@/features/uploads';
+import { OfflineBanner, useOrganisation, usePreferences, useWorkspace } from '@/features/workspace';
+
+import { ActionCards } from './ActionCards';
+import { BinCarousel } from './BinCarousel';
+import { NoAssetsState } from './NoAssetsState';
+
+export function LibraryScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { preferences } = useWorkspace();
+  const organisation = useOrganisation();
+  const { storage } = usePreferences();
+  const bins = useFolderTree().tree.listBins(storage);
+  const list = useAssetList(storage);
+  const folderActions = useFolderActions();
+  const importing = useImport();
+  const showMenu = useActionMenu();
+
+  const header = (
+    <View style={styles.header}>
+      <StorageTabs value={storage} onChange={(value) => preferences.setState({ storage: value })} />
+      <ActionCards
+        onCapture={() => router.push('/capture')}
+        onImport={importing.startImport}
+        onNewFolder={() => folderActions.startNewFolder(storage)}
+      />
+      <UploadSummaryCard />
+      {bins.length > 0 && (
+        <View>
+          <SectionTitle
+            title={t('library.bins')}
+            action={
+              <Button
+                pill
+                tone="link"
+                label={t('library.showTree')}
+                onPress={() => router.push('/folders')}
+              />
+            }
+          />
+          <BinCarousel
+            bins={bins}
+            onLongPress={(bin) => showMenu(bin.name, folderActions.listActions(bin))}
+          />
+        </View>
+      )}
+      {list.assets.length > 0 && <SectionTitle title={t('library.recent')} />}
+    </View>
+  );
+
+  return (
+    <Screen>
+      <TabHeader title={t('library.title')} subtitle={organisation?.name} />
+      <OfflineBanner />
+      <AssetGrid
+        list={list}
+        header={header}
+        emptyState={<NoAssetsState onImport={importing.startImport} />}
+      />
+      {folderActions.sheet}
+      {importing.sheet}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm, paddingHorizontal: spacing.page },
+});

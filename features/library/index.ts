@@ -1,0 +1,3 @@
+export { FolderScreen } from './FolderScreen';
+export { FolderTreeScreen } from './FolderTreeScreen';
+export { LibraryScreen } from './LibraryScreen';

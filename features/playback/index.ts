@@ -1,0 +1,1 @@
+export { AssetPlayer } from './AssetPlayer';

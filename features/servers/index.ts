@@ -1,0 +1,2 @@
+export { AddServerScreen } from './AddServerScreen';
+export { ServerListScreen } from './ServerListScreen';

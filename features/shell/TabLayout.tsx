@@ -1,0 +1,35 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useOrganisation } from '@/features/workspace';
+
+import { type Tab, TabBar } from './TabBar';
+
+export function TabLayout(): ReactNode {
+  const { t } = useTranslation();
+  const permissions = useOrganisation()?.permissions ?? [];
+  const tabs: Tab[] = [
+    { route: 'index', label: t('library.title'), icon: 'albums-outline', activeIcon: 'albums' },
+    {
+      route: 'profile',
+      label: t('profile.title'),
+      icon: 'person-circle-outline',
+      activeIcon: 'person-circle',
+    },
+  ];
+  const isAllowed = (tab: Tab): boolean => !tab.permission || permissions.includes(tab.permission);
+
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} tabs={tabs.filter(isAllowed)} />}
+    >
+      {tabs.map((tab) => (
+        <Tabs.Protected key={tab.route} guard={isAllowed(tab)}>
+          <Tabs.Screen name={tab.route} />
+        </Tabs.Protected>
+      ))}
+    </Tabs>
+  );
+}

@@ -1,0 +1,15 @@
+export { RuntimeContext, useRuntime, useWorkspace, WorkspaceContext } from './context';
+export { OfflineBanner } from './OfflineBanner';
+export { ServerImage } from './ServerImage';
+export {
+  useActiveServer,
+  useHasPermission,
+  useIsOnline,
+  useOrganisation,
+  usePreferences,
+  useUserData,
+} from './storeHooks';
+export { useMembers } from './useMembers';
+export { usePendingOperations } from './usePendingOperations';
+export { usePullToRefresh } from './usePullToRefresh';
+export { useServerEvent } from './useServerEvent';
