@@ -1,0 +1,9 @@
+import type { Backend } from '../backend/backend';
+import { loadLibrary } from './library';
+import { loadTeam } from './team';
+
+/** Fills a new backend through its command line and its public API. */
+export async function loadDemoData(backend: Backend): Promise<void> {
+  const team = await loadTeam(backend);
+  await loadLibrary(team);
+}

@@ -1,0 +1,68 @@
+import { createHash, randomUUID } from 'node:crypto';
+
+import { MIB } from '@/constants/limits';
+import {
+  type AssetCreate,
+  createAsset,
+  createFolder,
+  type FolderCreate,
+  getAsset,
+  uploadChunk,
+} from '@/lib/api/generated';
+
+import { waitUntil } from './backend/processes';
+import type { ApiMember } from './identity/signIn';
+
+const CHUNK_BYTES = 8 * MIB;
+
+export interface MediaFile {
+  name: string;
+  mimeType: string;
+  buffer: Buffer;
+}
+
+/** Creates a folder, by default a shared bin, and returns its id. */
+export async function addFolder(
+  { client }: ApiMember,
+  name: string,
+  fields: Partial<FolderCreate> = {},
+): Promise<string> {
+  const { data } = await createFolder({
+    client,
+    body: { id: randomUUID(), name, visibility: 'shared', ...fields },
+  });
+  return data.id;
+}
+
+/** Uploads `file` as a new asset and returns its id. */
+export async function uploadAsset(
+  { client }: ApiMember,
+  file: MediaFile,
+  fields: Pick<AssetCreate, 'folderId' | 'title'> & Partial<AssetCreate>,
+): Promise<string> {
+  const body = {
+    id: randomUUID(),
+    fileName: file.name,
+    mime: file.mimeType,
+    sizeBytes: file.buffer.length,
+    ...fields,
+  };
+  await createAsset({ client, body });
+  for (let offset = 0; offset < file.buffer.length; offset += CHUNK_BYTES) {
+    const bytes = new Uint8Array(file.buffer.subarray(offset, offset + CHUNK_BYTES));
+    const sha256 = createHash('sha256').update(bytes).digest('hex');
+    await uploadChunk({
+      client,
+      path: { asset_id: body.id },
+      body: { offset, sha256, chunk: new Blob([bytes]) },
+    });
+  }
+  return body.id;
+}
+
+export function waitUntilProcessed({ client }: ApiMember, assetId: string): Promise<void> {
+  return waitUntil(`asset ${assetId} is processed`, async () => {
+    const { data } = await getAsset({ client, path: { asset_id: assetId } });
+    return data.processingState !== 'pending';
+  });
+}

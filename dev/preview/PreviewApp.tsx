@@ -1,0 +1,31 @@
+import type { ComponentType } from 'react';
+
+import type { Device } from '@/lib/device';
+import { createPhotoThumbnail } from '@/lib/device/native/photoThumbnail';
+import { openSqlite } from '@/lib/device/native/sqlite';
+import { Root } from '@/Root';
+
+import { BrowserCamera } from './stand-ins/BrowserCamera';
+import { browserGallery, browserSharing } from './stand-ins/downloads';
+import { openBrowserFiles } from './stand-ins/files';
+import { browserLocation } from './stand-ins/location';
+import { browserNetwork } from './stand-ins/network';
+import { browserSecureStore } from './stand-ins/secureStore';
+import { createVideoThumbnail } from './stand-ins/videoThumbnail';
+
+export async function createPreviewApp(): Promise<ComponentType> {
+  const device: Device = {
+    Camera: BrowserCamera,
+    files: await openBrowserFiles(),
+    gallery: browserGallery,
+    location: browserLocation,
+    network: browserNetwork,
+    openSqlite,
+    secureStore: browserSecureStore,
+    sharing: browserSharing,
+    thumbnails: { createPhotoThumbnail, createVideoThumbnail },
+  };
+  return function PreviewApp() {
+    return <Root device={device} />;
+  };
+}

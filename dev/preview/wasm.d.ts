@@ -1,0 +1,5 @@
+/** Metro resolves an imported asset to its URL. */
+declare module '*.wasm' {
+  const url: string;
+  export default url;
+}
