@@ -3,6 +3,8 @@ import '@/lib/i18n';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { deniedPermissions } from './permissions';
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -25,10 +27,30 @@ jest.mock('expo-localization', () => ({
   getCalendars: () => [{ timeZone: 'Europe/London' }],
   getLocales: () => [{ languageTag: 'en-GB', decimalSeparator: '.' }],
 }));
+jest.mock('expo-camera', () => {
+  const { readPermission } = require('./permissions');
+  return {
+    Camera: {
+      getCameraPermissionsAsync: () => readPermission('camera'),
+      requestCameraPermissionsAsync: () => readPermission('camera'),
+      getMicrophonePermissionsAsync: () => readPermission('microphone'),
+      requestMicrophonePermissionsAsync: () => readPermission('microphone'),
+    },
+  };
+});
+jest.mock('expo-location', () => {
+  const { readPermission } = require('./permissions');
+  return {
+    ...jest.requireActual('expo-location'),
+    getForegroundPermissionsAsync: () => readPermission('location'),
+    requestForegroundPermissionsAsync: () => readPermission('location'),
+  };
+});
 jest.mock('expo-video', () => ({ useVideoPlayer: jest.fn(), VideoView: 'VideoView' }));
 
 beforeEach(async () => {
   jest.useFakeTimers();
+  deniedPermissions.clear();
   await AsyncStorage.clear();
 });
 
