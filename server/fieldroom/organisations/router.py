@@ -5,6 +5,8 @@ from fieldroom.auth.dependencies import CurrentUserId
 from fieldroom.auth.models import User
 from fieldroom.core.database import Database
 from fieldroom.core.pagination import Page, Paging, fetch_page
+from fieldroom.locations.schemas import LocationSharingUpdate
+from fieldroom.locations.service import set_location_sharing
 from fieldroom.organisations.dependencies import CurrentMember
 from fieldroom.organisations.models import Member, Organisation
 from fieldroom.organisations.permissions import ROLE_PERMISSIONS
@@ -31,6 +33,12 @@ async def list_organisations(db: Database, user_id: CurrentUserId) -> Page[Organ
 
 @router.get("/me")
 async def get_me(member: CurrentMember) -> MemberRead:
+    return MemberRead.model_validate(member)
+
+
+@router.patch("/me")
+async def update_me(db: Database, member: CurrentMember, body: LocationSharingUpdate) -> MemberRead:
+    await set_location_sharing(db, member, is_enabled=body.share_location)
     return MemberRead.model_validate(member)
 
 

@@ -1,0 +1,81 @@
+"""Groups the located assets of a viewport by the cells of a grid."""
+
+import math
+
+from sqlalchemy import ColumnElement, and_, func, or_, select, true
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fieldroom.assets.models import Asset, AssetKind, UploadState
+from fieldroom.folders.visibility import is_visible_to
+from fieldroom.locations.schemas import AssetCluster, Bounds, ClusterCover
+from fieldroom.organisations.models import Member
+
+MAX_CELLS_PER_AXIS = 16
+MIN_CELL_DEGREES = 1e-7
+
+
+def is_mapped_for(member: Member, kinds: list[AssetKind] | None) -> ColumnElement[bool]:
+    """Match the assets on the member's map. The app adds its own unfinished uploads."""
+    return and_(
+        is_visible_to(Asset, member),
+        ~Asset.is_superseded,
+        Asset.upload_state == UploadState.DONE,
+        Asset.kind.in_(kinds) if kinds else true(),
+    )
+
+
+def is_within(bounds: Bounds) -> ColumnElement[bool]:
+    combine = and_ if bounds.west <= bounds.east else or_
+    return and_(
+        Asset.lat.between(bounds.south, bounds.north),
+        combine(Asset.lng >= bounds.west, Asset.lng <= bounds.east),
+    )
+
+
+def compute_cells_per_degree(span_degrees: float) -> float:
+    """Return a power of two, so that panning does not move the cell boundaries."""
+    cell_degrees = max(span_degrees / MAX_CELLS_PER_AXIS, MIN_CELL_DEGREES)
+    return math.pow(2, -math.ceil(math.log2(cell_degrees)))
+
+
+async def fetch_clusters(
+    db: AsyncSession, is_mapped: ColumnElement[bool], bounds: Bounds
+) -> list[AssetCluster]:
+    lng_span = bounds.east - bounds.west + (360 if bounds.west > bounds.east else 0)
+    cells = (
+        select(
+            func.count().label("asset_count"),
+            func.min(Asset.lng).label("west"),
+            func.min(Asset.lat).label("south"),
+            func.max(Asset.lng).label("east"),
+            func.max(Asset.lat).label("north"),
+            func.max(Asset.captured_at).label("last_captured_at"),
+        )
+        .where(is_mapped, is_within(bounds))
+        .group_by(
+            func.floor(Asset.lng * compute_cells_per_degree(lng_span)),
+            func.floor(Asset.lat * compute_cells_per_degree(bounds.north - bounds.south)),
+        )
+        .subquery()
+    )
+    cover = (
+        select(Asset.id, Asset.title, Asset.kind, Asset.has_preview, Asset.lat, Asset.lng)
+        .where(
+            is_mapped,
+            Asset.captured_at == cells.c.last_captured_at,
+            Asset.lng.between(cells.c.west, cells.c.east),
+            Asset.lat.between(cells.c.south, cells.c.north),
+        )
+        .order_by(Asset.id)
+        .limit(1)
+        .lateral()
+    )
+    rows = await db.execute(select(cells, cover).join_from(cells, cover, true()))
+    return [
+        AssetCluster(
+            count=row.asset_count,
+            bounds=Bounds.model_validate(row),
+            cover=ClusterCover.model_validate(row),
+        )
+        for row in rows
+    ]

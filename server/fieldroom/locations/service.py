@@ -1,0 +1,68 @@
+from datetime import timedelta
+
+from sqlalchemy import ColumnElement, delete, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fieldroom.core.clock import get_utc_now
+from fieldroom.core.errors import ForbiddenError
+from fieldroom.core.events import Audience, publish_after_commit
+from fieldroom.locations.models import Position
+from fieldroom.locations.schemas import LocationRemoved, LocationUpdate, PingCreate
+from fieldroom.organisations.models import Member
+from fieldroom.organisations.schemas import MemberUpdated
+
+POSITION_LIFETIME = timedelta(minutes=5)
+
+
+def is_position_expired() -> ColumnElement[bool]:
+    return Position.at < get_utc_now() - POSITION_LIFETIME
+
+
+async def authorise_ping(db: AsyncSession, member: Member, ping: PingCreate) -> None:
+    """Accept a ping only while the member shares their location."""
+    # The lock orders the ping against a concurrent request that turns sharing off.
+    is_sharing = await db.scalar(
+        select(Member.share_location)
+        .filter_by(org_id=member.org_id, user_id=member.user_id)
+        .with_for_update(read=True)
+    )
+    if not is_sharing or ping.stream_id is not None:
+        detail = "shareLocation is off, or streamId is not the member's stream with location."
+        raise ForbiddenError("location_not_shared", detail)
+
+
+async def record_ping(db: AsyncSession, member: Member, ping: PingCreate) -> None:
+    """Store and publish `ping`, unless a later one is already stored."""
+    await authorise_ping(db, member, ping)
+    values = ping.model_dump(by_alias=False, include=set(PingCreate.model_fields))
+    # A device clock that runs ahead must not extend the position's lifetime.
+    values["at"] = min(ping.at, get_utc_now())
+    position = await db.scalar(
+        insert(Position)
+        .values(org_id=member.org_id, user_id=member.user_id, **values)
+        .on_conflict_do_update(
+            index_elements=[Position.org_id, Position.user_id],
+            set_=values,
+            where=Position.at <= values["at"],
+        )
+        .returning(Position)
+    )
+    if position is not None:
+        event = LocationUpdate.model_validate(position)
+        publish_after_commit(db, event, Audience(org_id=member.org_id))
+
+
+async def remove_position(db: AsyncSession, member: Member) -> None:
+    await db.execute(delete(Position).filter_by(org_id=member.org_id, user_id=member.user_id))
+    event = LocationRemoved(user_id=member.user_id)
+    publish_after_commit(db, event, Audience(org_id=member.org_id))
+
+
+async def set_location_sharing(db: AsyncSession, member: Member, *, is_enabled: bool) -> None:
+    member.share_location = is_enabled
+    await db.flush()
+    if not is_enabled:
+        await remove_position(db, member)
+    event = MemberUpdated(user_id=member.user_id, role=member.role)
+    publish_after_commit(db, event, Audience(org_id=member.org_id, user_ids={member.user_id}))
