@@ -17,6 +17,7 @@ class Action(StrEnum):
     ASSET_CREATED = "asset.created"
     ASSET_MOVED = "asset.moved"
     ASSET_SHARED = "asset.shared"
+    ASSET_UNSHARED = "asset.unshared"
     ASSET_DELETED = "asset.deleted"
     ASSET_RESTORED = "asset.restored"
     ASSET_TAGGED = "asset.tagged"

@@ -29,6 +29,8 @@ class Audience(BaseModel):
     org_id: UUID
     user_ids: set[UUID] | None = None
     include_admins: bool = False
+    # Selects the sockets opened for this topic, such as one canvas, instead of those on `/ws`.
+    topic: str | None = None
 
 
 class Envelope(BaseModel):

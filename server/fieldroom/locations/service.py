@@ -11,6 +11,8 @@ from fieldroom.locations.models import Position
 from fieldroom.locations.schemas import LocationRemoved, LocationUpdate, PingCreate
 from fieldroom.organisations.models import Member
 from fieldroom.organisations.schemas import MemberUpdated
+from fieldroom.recordings.tracks import extend_track
+from fieldroom.streams.models import Stream
 
 POSITION_LIFETIME = timedelta(minutes=5)
 
@@ -20,14 +22,15 @@ def is_position_expired() -> ColumnElement[bool]:
 
 
 async def authorise_ping(db: AsyncSession, member: Member, ping: PingCreate) -> None:
-    """Accept a ping only while the member shares their location."""
+    """Accept a ping only while the member shares their location or streams with it."""
+    if ping.stream_id is None:
+        consent = select(Member.share_location).filter_by(user_id=member.user_id)
+    else:
+        consent = select(Stream.with_location).filter_by(
+            id=ping.stream_id, owner_id=member.user_id, ended_at=None
+        )
     # The lock orders the ping against a concurrent request that turns sharing off.
-    is_sharing = await db.scalar(
-        select(Member.share_location)
-        .filter_by(org_id=member.org_id, user_id=member.user_id)
-        .with_for_update(read=True)
-    )
-    if not is_sharing or ping.stream_id is not None:
+    if not await db.scalar(consent.filter_by(org_id=member.org_id).with_for_update(read=True)):
         detail = "shareLocation is off, or streamId is not the member's stream with location."
         raise ForbiddenError("location_not_shared", detail)
 
@@ -51,12 +54,20 @@ async def record_ping(db: AsyncSession, member: Member, ping: PingCreate) -> Non
     if position is not None:
         event = LocationUpdate.model_validate(position)
         publish_after_commit(db, event, Audience(org_id=member.org_id))
+        if position.stream_id is not None:
+            await extend_track(db, position)
 
 
 async def remove_position(db: AsyncSession, member: Member) -> None:
     await db.execute(delete(Position).filter_by(org_id=member.org_id, user_id=member.user_id))
     event = LocationRemoved(user_id=member.user_id)
     publish_after_commit(db, event, Audience(org_id=member.org_id))
+
+
+async def remove_stream_position(db: AsyncSession, stream: Stream) -> None:
+    statement = delete(Position).filter_by(org_id=stream.org_id, stream_id=stream.id)
+    if user_id := await db.scalar(statement.returning(Position.user_id)):
+        publish_after_commit(db, LocationRemoved(user_id=user_id), Audience(org_id=stream.org_id))
 
 
 async def set_location_sharing(db: AsyncSession, member: Member, *, is_enabled: bool) -> None:

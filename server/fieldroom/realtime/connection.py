@@ -11,15 +11,16 @@ MAX_QUEUED_FRAMES = 1000
 class Connection:
     """The server's side of one authenticated socket."""
 
-    def __init__(self, org_id: UUID, user_id: UUID, role: Role) -> None:
+    def __init__(self, org_id: UUID, user_id: UUID, role: Role, topic: str | None = None) -> None:
         self.org_id = org_id
         self.user_id = user_id
         self.role = role
+        self.topic = topic
         self.outgoing_frames: asyncio.Queue[str] = asyncio.Queue(MAX_QUEUED_FRAMES)
         self.close_code: asyncio.Future[CloseCode] = asyncio.Future()
 
     def is_in_audience(self, audience: Audience) -> bool:
-        return (
+        return audience.topic == self.topic and (
             audience.user_ids is None
             or self.user_id in audience.user_ids
             or (audience.include_admins and self.role is Role.ADMIN)

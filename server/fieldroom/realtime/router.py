@@ -1,6 +1,8 @@
 import asyncio
 import json
+from collections.abc import Awaitable, Callable
 from contextlib import suppress
+from datetime import datetime
 from typing import NoReturn
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
@@ -18,23 +20,33 @@ from fieldroom.realtime.schemas import Authenticate, CloseCode, FrameError, Read
 
 HANDSHAKE_TIMEOUT_SECONDS = 10
 
+# Returns the connection and the time at which its token expires.
+Authenticator = Callable[[WebSocket], Awaitable[tuple[Connection, datetime]]]
+Dispatcher = Callable[[Connection, str | bytes], Awaitable[None]]
+
 router = APIRouter()
 
 
 @router.websocket("/ws")
 async def serve_socket(websocket: WebSocket) -> None:
+    await serve_connection(websocket, authenticate_connection, dispatch_frame)
+
+
+async def serve_connection(
+    websocket: WebSocket, authenticate: Authenticator, dispatch: Dispatcher
+) -> None:
     await websocket.accept()
     with suppress(WebSocketDisconnect):
-        await websocket.close(await run_connection(websocket))
+        await websocket.close(await run_connection(websocket, authenticate, dispatch))
 
 
-async def run_connection(websocket: WebSocket) -> CloseCode:
+async def run_connection(
+    websocket: WebSocket, authenticate: Authenticator, dispatch: Dispatcher
+) -> CloseCode:
     try:
         async with asyncio.timeout(HANDSHAKE_TIMEOUT_SECONDS):
             await hub.subscribed.wait()
-            credentials = await read_credentials(websocket)
-            connection = await authenticate_connection(credentials)
-        token_lifetime = AccessToken.read_expiry(credentials.token) - get_utc_now()
+            connection, expires_at = await authenticate(websocket)
     except TimeoutError:
         return CloseCode.RESYNC
     except ApiError as error:
@@ -43,7 +55,7 @@ async def run_connection(websocket: WebSocket) -> CloseCode:
 
     with hub.register_connection(connection):
         connection.send_event(Ready())
-        return await exchange_frames(websocket, connection, token_lifetime.total_seconds())
+        return await exchange_frames(websocket, connection, dispatch, expires_at)
 
 
 async def read_credentials(websocket: WebSocket) -> Authenticate:
@@ -54,25 +66,27 @@ async def read_credentials(websocket: WebSocket) -> Authenticate:
     return parse_frame(Authenticate, json.dumps(fields))
 
 
-async def authenticate_connection(credentials: Authenticate) -> Connection:
+async def authenticate_connection(websocket: WebSocket) -> tuple[Connection, datetime]:
+    credentials = await read_credentials(websocket)
     async with open_transaction() as db:
         user_id = await authenticate_user(db, credentials.token)
         member = await load_member(db, credentials.org_id, user_id)
-    return Connection(member.org_id, member.user_id, member.role)
+    connection = Connection(member.org_id, member.user_id, member.role)
+    return connection, AccessToken.read_expiry(credentials.token)
 
 
 async def exchange_frames(
-    websocket: WebSocket, connection: Connection, token_lifetime_seconds: float
+    websocket: WebSocket, connection: Connection, dispatch: Dispatcher, expires_at: datetime
 ) -> CloseCode:
     """Send and receive until either side closes the socket or the access token expires."""
     tasks: list[asyncio.Future[CloseCode]] = [
         asyncio.create_task(send_frames(websocket, connection)),
-        asyncio.create_task(handle_frames(websocket, connection)),
+        asyncio.create_task(handle_frames(websocket, connection, dispatch)),
     ]
     try:
         completed, _pending = await asyncio.wait(
             [connection.close_code, *tasks],
-            timeout=token_lifetime_seconds,
+            timeout=(expires_at - get_utc_now()).total_seconds(),
             return_when=asyncio.FIRST_COMPLETED,
         )
     finally:
@@ -86,12 +100,14 @@ async def send_frames(websocket: WebSocket, connection: Connection) -> NoReturn:
         await websocket.send_text(await connection.outgoing_frames.get())
 
 
-async def handle_frames(websocket: WebSocket, connection: Connection) -> NoReturn:
+async def handle_frames(
+    websocket: WebSocket, connection: Connection, dispatch: Dispatcher
+) -> NoReturn:
     while True:
         frame = await receive_frame(websocket)
         try:
             # A close must not interrupt a handler between its commit and its events.
-            await asyncio.shield(dispatch_frame(connection, frame))
+            await asyncio.shield(dispatch(connection, frame))
         except ApiError as error:
             connection.send_event(FrameError.model_validate(error))
 

@@ -1,0 +1,100 @@
+"""Serves a live stream's HLS. The token is in the path, so relative URLs inherit it."""
+
+import asyncio
+from datetime import timedelta
+from pathlib import Path
+from typing import Annotated
+from uuid import UUID
+
+import aiofiles
+from fastapi import APIRouter, Depends, Response
+
+from fieldroom.core.database import open_transaction
+from fieldroom.core.errors import NotFoundError, UnavailableError
+from fieldroom.core.redis import build_redis_key, get_redis
+from fieldroom.core.settings import get_settings
+from fieldroom.core.tokens import SignedToken
+from fieldroom.media.live_hls import build_live_master_playlist
+from fieldroom.streams.hls_viewers import refresh_hls_viewer
+from fieldroom.streams.models import Stream
+from fieldroom.streams.service import get_watchable_stream
+from fieldroom.streams.tasks import transcode_live_stream
+from fieldroom.streams.transcoder import create_transcoder_lease, locate_hls_directory
+
+PLAYLIST_MIME = "application/vnd.apple.mpegurl"
+LIVE_HEADERS = {"Cache-Control": "no-store"}
+PLAYLIST_TIMEOUT_SECONDS = 15
+PLAYLIST_POLL_INTERVAL_SECONDS = 0.1
+MIN_ENQUEUE_INTERVAL = timedelta(seconds=5)
+# Players refuse a live playlist that is shorter than three target durations.
+MIN_SEGMENT_COUNT = 5
+
+router = APIRouter(prefix="/hls/{token}", include_in_schema=False)
+
+
+class LivePlaybackToken(SignedToken):
+    audience = "live-playback"
+    lifetime = timedelta(hours=12)
+
+    stream_id: UUID
+    user_id: UUID
+
+
+def build_playback_url(stream: Stream, user_id: UUID) -> str:
+    token = LivePlaybackToken(stream_id=stream.id, user_id=user_id).encode()
+    return get_settings().build_public_url(f"/streams/hls/{token}/master.m3u8")
+
+
+async def register_viewer(token: str) -> Stream:
+    """Authorise the request, count its viewer and make sure that a transcoder runs."""
+    claims = LivePlaybackToken.decode(token)
+    async with open_transaction() as db:
+        stream = await get_watchable_stream(db, claims.user_id, claims.stream_id)
+    await refresh_hls_viewer(stream.id, claims.user_id)
+    if not await create_transcoder_lease(stream.id).locked():
+        enqueued_key = build_redis_key("hls-enqueued", stream.id)
+        if await get_redis().set(enqueued_key, 1, nx=True, ex=MIN_ENQUEUE_INTERVAL):
+            await transcode_live_stream.enqueue(stream.id)
+    return stream
+
+
+WatchedStream = Annotated[Stream, Depends(register_viewer)]
+
+
+async def read_live_file(path: Path) -> bytes:
+    """Read the whole file, since ffmpeg may replace or delete it. A missing file is empty."""
+    try:
+        async with aiofiles.open(path, "rb") as file:
+            return await file.read()
+    except FileNotFoundError:
+        return b""
+
+
+@router.get("/master.m3u8")
+async def get_live_master_playlist(stream: WatchedStream) -> Response:
+    playlist = build_live_master_playlist(has_video=stream.has_video)
+    return Response(playlist, media_type=PLAYLIST_MIME, headers=LIVE_HEADERS)
+
+
+@router.get("/{rendition:int}.m3u8")
+async def get_live_playlist(stream: WatchedStream, rendition: int) -> Response:
+    """Wait for the first segments, which take a few seconds for the first viewer."""
+    path = locate_hls_directory(stream.id) / f"{rendition}.m3u8"
+    try:
+        async with asyncio.timeout(PLAYLIST_TIMEOUT_SECONDS):
+            while True:
+                playlist = await read_live_file(path)
+                if playlist.count(b"#EXTINF") >= MIN_SEGMENT_COUNT:
+                    return Response(playlist, media_type=PLAYLIST_MIME, headers=LIVE_HEADERS)
+                await asyncio.sleep(PLAYLIST_POLL_INTERVAL_SECONDS)
+    except TimeoutError as error:
+        detail = f"Stream {stream.id} has no segments after {PLAYLIST_TIMEOUT_SECONDS} s."
+        raise UnavailableError("stream_not_ready", detail) from error
+
+
+@router.get("/{rendition:int}-{sequence:int}.ts")
+async def get_live_segment(stream: WatchedStream, rendition: int, sequence: int) -> Response:
+    segment = await read_live_file(locate_hls_directory(stream.id) / f"{rendition}-{sequence}.ts")
+    if not segment:
+        raise NotFoundError("segment", sequence)
+    return Response(segment, media_type="video/mp2t", headers=LIVE_HEADERS)

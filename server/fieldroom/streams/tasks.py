@@ -1,0 +1,16 @@
+from datetime import timedelta
+from uuid import UUID
+
+from fieldroom.core.jobs import Queue, define_job, define_periodic_job
+from fieldroom.streams.monitor import reconcile_streams
+from fieldroom.streams.transcoder import transcode_while_watched
+
+
+@define_periodic_job(timedelta(seconds=1))
+async def monitor_streams() -> None:
+    await reconcile_streams()
+
+
+@define_job(Queue.LIVE)
+async def transcode_live_stream(stream_id: UUID) -> None:
+    await transcode_while_watched(stream_id)

@@ -1,0 +1,46 @@
+import asyncio
+import json
+import subprocess
+from urllib.parse import urljoin
+
+import pytest
+
+from fieldroom.streams.transcoder import locate_hls_directory
+from tests.support.mediamtx import publish_media
+from tests.support.rooms import create_stream
+
+
+async def list_playlist_urls(client, url):
+    playlist = (await client.get(url, timeout=30)).raise_for_status().text
+    return [urljoin(url, line) for line in playlist.splitlines() if not line.startswith("#")]
+
+
+def describe_segment(segment):
+    command = ["ffprobe", "-v", "error", "-of", "json", "-show_streams", "-"]
+    report = json.loads(subprocess.check_output(command, input=segment))
+    return [(stream["codec_name"], stream.get("width")) for stream in report["streams"]]
+
+
+@pytest.mark.usefixtures("media_server")
+@pytest.mark.parametrize(
+    ("has_video", "expected"),
+    [
+        (True, [[("h264", 1280), ("aac", None)], [("h264", 480), ("aac", None)]]),
+        (False, [[("aac", None)]]),
+    ],
+)
+async def test_renditions_exist_from_the_first_viewer_until_the_end(
+    field, anonymous, job_queue, has_video, expected
+):
+    stream = await create_stream(field, hasVideo=has_video)
+    async with publish_media(stream):
+        rendition_urls = await list_playlist_urls(anonymous, stream["playbackUrl"])
+        transcoder = asyncio.create_task(job_queue.run_jobs())
+        segment_urls = [(await list_playlist_urls(anonymous, url))[-1] for url in rendition_urls]
+        segments = [(await anonymous.get(url)).content for url in segment_urls]
+
+        await field.post(f"/streams/{stream['id']}/stop")
+        await transcoder
+
+    assert [describe_segment(segment) for segment in segments] == expected
+    assert not locate_hls_directory(stream["id"]).exists()
