@@ -83,6 +83,7 @@ export class FakeLibraryServer extends FakeServer {
       locationSource: 'embedded',
       versionOf: null,
       versionNumber: 1,
+      tags: [],
       ...fields,
       capturedAt: fields.capturedAt ?? new Date().toISOString(),
     };

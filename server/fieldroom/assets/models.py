@@ -2,12 +2,16 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import BigInteger, ForeignKey, Index, text
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy import BigInteger, ForeignKey, Index, Text, text
+from sqlalchemy.dialects.postgresql import TSVECTOR
+from sqlalchemy.orm import Mapped, MappedColumn, mapped_column, relationship, validates
+from sqlalchemy.types import TypeEngine
 
 from fieldroom.auth.models import User
 from fieldroom.core.clock import get_utc_now
 from fieldroom.folders.models import Folder, LibraryItem
+from fieldroom.search.tokens import build_sort_key, build_vector
+from fieldroom.tags.models import Tag
 
 
 class AssetKind(StrEnum):
@@ -36,10 +40,16 @@ class LocationSource(StrEnum):
     MANUAL = "manual"
 
 
+def map_index_column(column_type: TypeEngine[str]) -> MappedColumn[str]:
+    return mapped_column(column_type, server_default="", deferred=True)
+
+
 class Asset(LibraryItem):
     __tablename__ = "assets"
     __table_args__ = (
         Index(None, "org_id", "captured_at", "id"),
+        Index(None, "org_id", "sort_title", "id"),
+        Index(None, "org_id", "size_bytes", "id"),
         Index(None, "folder_id", "captured_at", "id"),
         Index(None, "version_of", postgresql_where=text("version_of IS NOT NULL")),
         Index(None, "deleted_at", postgresql_where=text("deleted_at IS NOT NULL")),
@@ -84,6 +94,15 @@ class Asset(LibraryItem):
     # True when the owner has uploaded a newer version, which lists show instead.
     is_superseded: Mapped[bool] = mapped_column(default=False)
 
+    # The search index. The validators below and `fieldroom.search.indexing` keep it current.
+    sort_title: Mapped[str] = map_index_column(Text(collation="C"))
+    document_text: Mapped[str] = map_index_column(Text())
+    name_vector: Mapped[str] = map_index_column(TSVECTOR())
+    folder_vector: Mapped[str] = map_index_column(TSVECTOR())
+    tag_vector: Mapped[str] = map_index_column(TSVECTOR())
+    text_vector: Mapped[str] = map_index_column(TSVECTOR())
+
+    tags: Mapped[list[Tag]] = relationship(lazy="selectin", passive_deletes=True)
     owner: Mapped[User] = relationship(lazy="joined", innerjoin=True)
 
     @property
@@ -93,3 +112,23 @@ class Asset(LibraryItem):
     @property
     def original_id(self) -> UUID:
         return self.version_of or self.id
+
+    @validates("title", "file_name")
+    def index_name(self, column_name: str, value: str) -> str:
+        names = {"title": self.title or "", "file_name": self.file_name or "", column_name: value}
+        self.name_vector = build_vector(*names.values())
+        self.sort_title = build_sort_key(names["title"])
+        return value
+
+    @validates("document_text")
+    def index_document_text(self, _column_name: str, value: str) -> str:
+        self.text_vector = build_vector(value)
+        return value
+
+
+SEARCH_VECTOR = (
+    Asset.name_vector.op("||")(Asset.folder_vector)
+    .op("||")(Asset.tag_vector)
+    .op("||")(Asset.text_vector)
+)
+Index("ix_assets_search_vector", SEARCH_VECTOR, postgresql_using="gin")

@@ -1,7 +1,6 @@
-from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query, Response
+from fastapi import APIRouter, Response
 from sqlalchemy import select
 
 from fieldroom.assets import service
@@ -10,7 +9,6 @@ from fieldroom.assets.queries import get_visible_asset, has_same_original
 from fieldroom.assets.schemas import AssetCopy, AssetCreate, AssetRead, AssetUpdate
 from fieldroom.core.database import Database
 from fieldroom.core.pagination import Page, Paging, fetch_page
-from fieldroom.folders.queries import get_visible_folder
 from fieldroom.folders.visibility import is_visible_to
 from fieldroom.organisations.dependencies import CurrentMember
 from fieldroom.organisations.idempotency import find_created_row
@@ -24,28 +22,6 @@ async def create_asset(
 ) -> AssetRead:
     existing = await find_created_row(db, member, Asset, body.id, response)
     return AssetRead.model_validate(existing or await service.create_asset(db, member, body))
-
-
-@router.get("")
-async def list_assets(
-    db: Database,
-    member: CurrentMember,
-    paging: Paging,
-    folder_id: Annotated[UUID | None, Query(alias="folderId")] = None,
-) -> Page[AssetRead]:
-    """List the assets directly in `folderId`, or in every folder when it is absent."""
-    statement = select(Asset).where(is_visible_to(Asset, member), ~Asset.is_superseded)
-    if folder_id is not None:
-        folder = await get_visible_folder(db, member, folder_id)
-        statement = statement.where(Asset.folder_id == folder.id)
-    return await fetch_page(
-        db,
-        statement,
-        paging,
-        keys=[Asset.captured_at, Asset.id],
-        descending=True,
-        serialize=AssetRead.model_validate,
-    )
 
 
 @router.get("/{asset_id}")

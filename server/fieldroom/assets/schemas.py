@@ -17,6 +17,7 @@ from fieldroom.core.schemas import (
     WithoutNul,
 )
 from fieldroom.folders.models import Visibility
+from fieldroom.tags.schemas import TagRead
 
 
 class OptionalCoordinates(ApiModel):
@@ -88,6 +89,7 @@ class AssetRead(ApiModel):
     created_at: datetime
     version_of: UUID | None
     version_number: int
+    tags: list[TagRead]
 
 
 class AssetUpdated(ServerEvent):

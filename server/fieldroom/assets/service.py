@@ -17,6 +17,7 @@ from fieldroom.folders.queries import get_visible_folder
 from fieldroom.folders.service import lock_folder_tree
 from fieldroom.folders.visibility import build_item_audience
 from fieldroom.organisations.models import Member
+from fieldroom.search.indexing import build_folder_vector, reindex_tags
 
 COLUMNS_RESET_IN_COPY = {
     "created_at",
@@ -38,15 +39,21 @@ async def insert_asset(db: AsyncSession, member: Member, asset: Asset) -> Asset:
     asset.org_id = member.org_id
     asset.owner = member.user
     asset.private_owner_id = folder.private_owner_id
+    asset.folder_vector = await build_folder_vector(db, folder)
+    # An assigned collection counts as loaded, so reading it after the flush needs no query.
+    asset.tags = list(asset.tags)
     db.add(asset)
     await db.flush()
+    if asset.tags:
+        await reindex_tags(db, [asset.id])
     record_activity(db, member, Action.ASSET_CREATED, asset.id, asset.title)
     publish_asset_update(db, asset)
     return asset
 
 
 def inherit_metadata(asset: Asset, source: Asset) -> None:
-    """Give a derived asset the capture time and location of `source`."""
+    """Give a derived asset the tags, capture time and location of `source`."""
+    asset.tags = [tag.build_copy() for tag in source.tags]
     asset.captured_at = source.captured_at
     asset.is_capture_time_estimated = False
     asset.lat, asset.lng = source.lat, source.lng
@@ -91,7 +98,9 @@ async def copy_asset(
 ) -> Asset:
     source = await get_uploaded_asset(db, member, source_id)
     column_names = set(inspect(Asset).column_attrs.keys()) - COLUMNS_RESET_IN_COPY
+    await db.refresh(source, inspect(source).unloaded)
     copy = Asset(**{name: getattr(source, name) for name in column_names})
+    copy.tags = [tag.build_copy() for tag in source.tags]
     copy.id = request.id
     copy.folder_id = request.folder_id
     return await insert_asset(db, member, copy)
@@ -119,7 +128,11 @@ async def move_asset(db: AsyncSession, member: Member, asset: Asset, folder_id: 
     await db.execute(
         update(Asset)
         .where(is_in_version_stack(asset))
-        .values(folder_id=folder.id, private_owner_id=folder.private_owner_id)
+        .values(
+            folder_id=folder.id,
+            private_owner_id=folder.private_owner_id,
+            folder_vector=await build_folder_vector(db, folder),
+        )
     )
     record_activity(db, member, Action.ASSET_MOVED, asset.id, asset.title)
     publish_asset_update(db, asset)

@@ -63,6 +63,17 @@ def decode_cursor(cursor: str, keys: Sequence[SortKey]) -> list[object]:
         raise InvalidInputError("invalid_cursor", "cursor was not issued by this list.") from error
 
 
+def order_after_cursor(
+    statement: Select[RowT], paging: PageRequest, keys: Sequence[SortKey], descending: bool
+) -> Select[RowT]:
+    if paging.cursor:
+        values = decode_cursor(paging.cursor, keys)
+        boundary = tuple_(*map(literal, values, (key.type for key in keys)))
+        position = tuple_(*keys)
+        statement = statement.where(position < boundary if descending else position > boundary)
+    return statement.order_by(*(key.desc() if descending else key.asc() for key in keys))
+
+
 async def fetch_page(
     db: AsyncSession,
     statement: Select[RowT],
@@ -73,16 +84,10 @@ async def fetch_page(
     descending: bool = False,
 ) -> Page[ItemT]:
     """Fetch one keyset page. `keys` must be non-null and together identify a row."""
-    if paging.cursor:
-        values = decode_cursor(paging.cursor, keys)
-        boundary = tuple_(*map(literal, values, (key.type for key in keys)))
-        position = tuple_(*keys)
-        statement = statement.where(position < boundary if descending else position > boundary)
-    result = await db.execute(
-        statement.add_columns(*keys)
-        .order_by(*(key.desc() if descending else key.asc() for key in keys))
-        .limit(paging.limit + 1)
-    )
+    ordered = order_after_cursor(statement, paging, keys, descending)
+    # Labels keep a key distinct from a selected column of the same name.
+    key_columns = (key.label(f"key_{index}") for index, key in enumerate(keys))
+    result = await db.execute(ordered.add_columns(*key_columns).limit(paging.limit + 1))
     rows = result.all()
     page_rows = rows[: paging.limit]
     return Page(

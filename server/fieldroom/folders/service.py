@@ -15,6 +15,7 @@ from fieldroom.folders.schemas import FolderCreate, FolderUpdate, FolderUpdated
 from fieldroom.folders.visibility import build_item_audience
 from fieldroom.organisations.models import Member
 from fieldroom.organisations.permissions import Permission
+from fieldroom.search.indexing import reindex_folder_subtree
 
 
 async def lock_folder_tree(db: AsyncSession, org_id: UUID, *, shared: bool = False) -> None:
@@ -61,6 +62,7 @@ async def update_folder(
     publish_folder_update(db, folder)
     if request.name is not None:
         folder.name = request.name
+        await reindex_folder_subtree(db, folder)
     if "parent_id" in request.model_fields_set and request.parent_id != folder.parent_id:
         await move_folder(db, member, folder, request.parent_id)
     if request.visibility is Visibility.PRIVATE and folder.visibility is Visibility.SHARED:
@@ -85,6 +87,7 @@ async def move_folder(
         if descendant.deleted_at is None:
             check_depth(descendant)
     folder.parent_id = parent_id
+    await reindex_folder_subtree(db, folder)
     if parent and parent.private_owner_id and folder.visibility is Visibility.SHARED:
         await set_private_owner(db, member, folder, parent.private_owner_id)
     record_activity(db, member, Action.FOLDER_MOVED, folder.id, folder.name)

@@ -1,0 +1,56 @@
+"""Updates the parts of an asset's search vector that come from other tables."""
+
+from collections import defaultdict
+from collections.abc import Iterable
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Uuid, any_, func, literal, select, update
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
+
+from fieldroom.assets.models import Asset
+from fieldroom.folders.models import Folder
+from fieldroom.search.tokens import build_vector
+from fieldroom.tags.models import Tag
+
+
+async def fetch_path_names(
+    db: AsyncSession, is_selected: ColumnElement[bool]
+) -> dict[UUID, list[str]]:
+    """Map the id of each selected folder to the names from its bin down to itself."""
+    ancestor = aliased(Folder)
+    rows = await db.execute(
+        select(Folder.id, ancestor.name)
+        .join(ancestor, ancestor.id == any_(Folder.path))
+        .where(is_selected)
+        .order_by(func.cardinality(ancestor.path))
+    )
+    path_names = defaultdict(list)
+    for folder_id, name in rows:
+        path_names[folder_id].append(name)
+    return path_names
+
+
+async def build_folder_vector(db: AsyncSession, folder: Folder) -> str:
+    path_names = await fetch_path_names(db, Folder.id == folder.id)
+    return build_vector(*path_names[folder.id])
+
+
+async def reindex_folder_subtree(db: AsyncSession, folder: Folder) -> None:
+    path_names = await fetch_path_names(db, Folder.path.contains([folder.id]))
+    for folder_id, names in path_names.items():
+        await db.execute(
+            update(Asset).filter_by(folder_id=folder_id).values(folder_vector=build_vector(*names))
+        )
+
+
+async def reindex_tags(db: AsyncSession, asset_ids: Iterable[UUID]) -> None:
+    tokens = select(func.unnest(Tag.tokens)).where(Tag.asset_id == Asset.id).scalar_subquery()
+    await db.execute(
+        update(Asset)
+        # One array parameter, since a statement takes at most 32,767 parameters.
+        .where(Asset.id == any_(literal(list(asset_ids), ARRAY(Uuid))))
+        .values(tag_vector=func.array_to_tsvector(func.array(tokens)))
+        .execution_options(synchronize_session=False)
+    )

@@ -1,0 +1,106 @@
+import pytest
+
+from fieldroom.assets.models import AssetKind
+from fieldroom.organisations.models import Member
+from fieldroom.organisations.permissions import Role
+from tests.support.clients import get_problem
+from tests.support.factories import create_asset, create_folder, insert_row
+
+
+def search_titles(client, query, **params):
+    return client.list_values("/search", "title", q=query, **params)
+
+
+def format_segments(segments):
+    return "".join(
+        f"[{segment['text']}]" if segment["isMatch"] else segment["text"] for segment in segments
+    )
+
+
+@pytest.mark.parametrize(
+    ("title", "query", "expected"),
+    [
+        ("Turbine 4 blade", "BLA turb", "[Turb]ine 4 [bla]de"),
+        ("IMG_2041.jpg", "IMG_2041", "[IMG]_[2041].jpg"),
+        ("O’Brien farm", "O'Brien", "[O’Brien] farm"),
+        ("Toit de l'Église", "eglise", "Toit de l'[Église]"),
+        ("Große Straße in Tromsø", "strasse tromso", "Große [Straße] in [Tromsø]"),
+        ("100% done", "100%", "[100]% done"),
+        ("A & B", "a & b", "[A] & [B]"),
+        ("북쪽교량점검", "교량", "북쪽[교량]점검"),
+        ("風力タービン点検", "タービン", "風力[タービン]点検"),
+        ("检查大桥", "桥", "检查大[桥]"),
+        ("Опора МОСТА", "мост", "Опора [МОСТ]А"),
+    ],
+)
+async def test_title_is_found_and_highlighted(field, folder, title, query, expected):
+    await create_asset(folder, title=title)
+    await create_asset(folder, title="Other")
+
+    [match] = await field.list_values("/search", "match", q=query)
+
+    assert format_segments(match["title"]) == expected
+
+
+@pytest.mark.parametrize("query", ["%", "_", "' | !", "\\", "\0", "lade", "blade:* | x"])
+async def test_query_is_plain_text(field, folder, query):
+    await create_asset(folder, title="Blade")
+
+    assert await search_titles(field, query) == []
+
+
+@pytest.mark.parametrize("role", [Role.ANALYST, Role.ADMIN])
+async def test_search_excludes_private_assets_of_other_members(create_client, private_folder, role):
+    await create_asset(private_folder, title="Culvert")
+
+    assert await search_titles(await create_client(role), "culvert") == []
+
+
+async def test_search_includes_own_private_assets(field, private_folder):
+    await create_asset(private_folder, title="Culvert")
+
+    assert await search_titles(field, "culvert") == ["Culvert"]
+
+
+async def test_results_follow_the_rename_of_an_ancestor_folder(field, folder):
+    await field.upload_file(await create_folder(field.member, name="Pier", parent=folder), b"data")
+
+    await field.patch(f"/folders/{folder.id}", json={"name": "Harbour"})
+
+    [match] = await field.list_values("/search", "match", q="harbour")
+    assert match["folderNames"] == ["Harbour", "Pier"]
+    assert await search_titles(field, folder.name) == []
+
+
+async def test_snippet_shows_the_match_in_a_document(field, folder):
+    text = "Straße\n" * 50 + "The inspection found that erosion along the blade tip was severe."
+    await create_asset(folder, kind=AssetKind.DOCUMENT, document_text=text)
+
+    [match] = await field.list_values("/search", "match", q="blade")
+
+    assert format_segments(match["snippet"]) == "…that erosion along the [blade] tip was severe."
+
+
+@pytest.mark.parametrize(
+    ("is_member", "is_widened", "expected"),
+    [(True, True, ["Buoy"]), (True, False, []), (False, True, [])],
+)
+async def test_other_organisation_is_searched_only_for_its_member_on_request(
+    field, foreign_admin, is_member, is_widened, expected
+):
+    await create_asset(await create_folder(foreign_admin.member), title="Buoy")
+    if is_member:
+        await insert_row(
+            Member(
+                org_id=foreign_admin.member.org_id, user_id=field.member.user_id, role=Role.FIELD
+            )
+        )
+
+    assert await search_titles(field, "buoy", allOrganisations=is_widened) == expected
+
+
+async def test_overlong_query_is_refused(field):
+    assert get_problem(await field.get("/search", params={"q": "x" * 201})) == (
+        422,
+        "validation_failed",
+    )
