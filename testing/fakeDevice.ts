@@ -1,6 +1,7 @@
 import type { Device } from '@/lib/device';
 
 import { FakeFiles } from './FakeFiles';
+import { createFakeMap } from './fakeMap';
 import { findServer } from './FakeServer';
 import { openMemorySqlite } from './sqlite';
 
@@ -40,14 +41,16 @@ function createFakeNetwork() {
 
 function createFakeLocation() {
   const listeners = new Set<Function>();
+  async function watchPosition(listener) {
+    listeners.add(listener);
+    return () => listeners.delete(listener);
+  }
   return {
     listeners,
     emitPosition: (fields) =>
       listeners.forEach((listener) => listener({ accuracyM: 4, timestamp: Date.now(), ...fields })),
-    async watchPosition(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    watchPosition,
+    watchPositionInBackground: watchPosition,
   };
 }
 
@@ -69,6 +72,7 @@ export function createFakeDevice() {
       saveFile: jest.fn(),
     },
     location: createFakeLocation(),
+    map: createFakeMap(),
     network: createFakeNetwork(),
     openSqlite: () => sqlite,
     secureStore: createFakeSecureStore(),

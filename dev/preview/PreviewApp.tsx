@@ -9,6 +9,7 @@ import { BrowserCamera } from './stand-ins/BrowserCamera';
 import { browserGallery, browserSharing } from './stand-ins/downloads';
 import { openBrowserFiles } from './stand-ins/files';
 import { browserLocation } from './stand-ins/location';
+import { browserMap } from './stand-ins/map';
 import { browserNetwork } from './stand-ins/network';
 import { browserSecureStore } from './stand-ins/secureStore';
 import { createVideoThumbnail } from './stand-ins/videoThumbnail';
@@ -19,6 +20,7 @@ export async function createPreviewApp(): Promise<ComponentType> {
     files: await openBrowserFiles(),
     gallery: browserGallery,
     location: browserLocation,
+    map: browserMap,
     network: browserNetwork,
     openSqlite,
     secureStore: browserSecureStore,

@@ -8,7 +8,7 @@ import type { AssetKind } from '@/lib/api';
 import type { LibraryAsset } from '@/lib/library/types';
 
 const FADE_DURATION_MS = 120;
-const KIND_ICONS: Record<AssetKind, IconName> = {
+export const KIND_ICONS: Record<AssetKind, IconName> = {
   photo: 'image',
   video: 'videocam',
   clip: 'cut',

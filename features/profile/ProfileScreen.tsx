@@ -10,6 +10,7 @@ import {
   Section,
   showErrorToast,
 } from '@/components';
+import { ShareLocationRow } from '@/features/location-sharing';
 import {
   useActiveServer,
   useMembers,
@@ -61,6 +62,7 @@ export function ProfileScreen(): ReactNode {
           />
         </Section>
         <Section title={t('profile.thisPhone')}>
+          <ShareLocationRow />
           <ListRow
             icon="cloud-upload-outline"
             title={t('uploads.title')}

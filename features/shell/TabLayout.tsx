@@ -11,6 +11,7 @@ export function TabLayout(): ReactNode {
   const permissions = useOrganisation()?.permissions ?? [];
   const tabs: Tab[] = [
     { route: 'index', label: t('library.title'), icon: 'albums-outline', activeIcon: 'albums' },
+    { route: 'map', label: t('map.title'), icon: 'map-outline', activeIcon: 'map' },
     {
       route: 'profile',
       label: t('profile.title'),

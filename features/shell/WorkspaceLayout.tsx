@@ -8,6 +8,7 @@ import { useStore } from 'zustand';
 import { Screen } from '@/components';
 import { useOrganisationSync } from '@/features/auth';
 import { FolderTreeProvider } from '@/features/folders';
+import { useSharedLocationPings } from '@/features/location-sharing';
 import { useFailureToasts } from '@/features/uploads';
 import { useActiveServer, useMembers, useRuntime, WorkspaceContext } from '@/features/workspace';
 import { findIdentity } from '@/lib/workspace/identity';
@@ -16,6 +17,7 @@ import { findIdentity } from '@/lib/workspace/identity';
 function WorkspaceEffects(): ReactNode {
   useOrganisationSync();
   useFailureToasts();
+  useSharedLocationPings();
   // Keeps the members' names cached for offline use.
   useMembers();
   return null;

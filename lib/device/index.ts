@@ -2,6 +2,7 @@ import type { CameraComponent } from './camera';
 import type { FileStore } from './files';
 import type { Gallery } from './gallery';
 import type { LocationService } from './location';
+import type { MapProvider } from './map';
 import type { Network } from './network';
 import type { SecureStore } from './secureStore';
 import type { Sharing } from './sharing';
@@ -14,6 +15,7 @@ export interface Device {
   files: FileStore;
   gallery: Gallery;
   location: LocationService;
+  map: MapProvider;
   network: Network;
   openSqlite(): Promise<SqliteConnection>;
   secureStore: SecureStore;

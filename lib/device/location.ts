@@ -23,9 +23,19 @@ export function toPosition({ coords, timestamp }: GeolocationFix): Position {
   };
 }
 
+export type PositionListener = (position: Position) => void;
+
 export interface LocationService {
   /** Requires the foreground permission. Resolves with a function that stops the updates. */
-  watchPosition(listener: (position: Position) => void): Promise<() => void>;
+  watchPosition(listener: PositionListener): Promise<() => void>;
+  /**
+   * Like `watchPosition`, but continues in the background, where Android shows `notification`. It
+   * must be called in the foreground.
+   */
+  watchPositionInBackground(
+    listener: PositionListener,
+    notification: { title: string; body: string },
+  ): Promise<() => void>;
 }
 
 const MAX_POSITION_AGE_MS = 30_000;
@@ -37,8 +47,8 @@ export function getRemainingFreshnessMs(position: Position): number {
 
 /** Calls `listener` with each position that is not stale. Returns a function that unsubscribes. */
 export function subscribeToPosition(
-  service: LocationService,
-  listener: (position: Position) => void,
+  service: Pick<LocationService, 'watchPosition'>,
+  listener: PositionListener,
 ): () => void {
   let isSubscribed = true;
   const watch = service

@@ -8,6 +8,8 @@ export const LIBRARY_QUERIES: QueryName[] = [
   'listAssets',
   'listAssetVersions',
   'listFolderTree',
+  'listMapAssets',
+  'listMapClusters',
   'listTrashedAssets',
   'listTrashedFolders',
 ];
@@ -16,5 +18,6 @@ export const LIBRARY_QUERIES: QueryName[] = [
 export const QUERIES_BY_EVENT: Partial<Record<ServerEvent['type'], QueryName[]>> = {
   'asset.updated': LIBRARY_QUERIES,
   'folder.updated': LIBRARY_QUERIES,
+  'location.removed': ['listPositions'],
   'member.updated': ['getMe', 'listMembers', 'listOrganisations', ...LIBRARY_QUERIES],
 };

@@ -6,6 +6,7 @@ import errors from './errors.json';
 import folders from './folders.json';
 import importing from './importing.json';
 import library from './library.json';
+import map from './map.json';
 import operations from './operations.json';
 import profile from './profile.json';
 import servers from './servers.json';
@@ -22,6 +23,7 @@ export const en = {
   folders,
   importing,
   library,
+  map,
   operations,
   profile,
   servers,

@@ -2,6 +2,7 @@ import type { Device } from '..';
 import { nativeFiles } from './files';
 import { nativeGallery } from './gallery';
 import { nativeLocation } from './location';
+import { nativeMap } from './map';
 import { NativeCamera } from './NativeCamera';
 import { nativeNetwork } from './network';
 import { createPhotoThumbnail } from './photoThumbnail';
@@ -15,6 +16,7 @@ export const nativeDevice: Device = {
   files: nativeFiles,
   gallery: nativeGallery,
   location: nativeLocation,
+  map: nativeMap,
   network: nativeNetwork,
   openSqlite,
   secureStore: nativeSecureStore,

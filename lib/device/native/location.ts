@@ -1,15 +1,61 @@
-import { Accuracy, watchPositionAsync } from 'expo-location';
+import {
+  Accuracy,
+  type LocationObject,
+  startLocationUpdatesAsync,
+  stopLocationUpdatesAsync,
+  watchPositionAsync,
+} from 'expo-location';
+import { defineTask } from 'expo-task-manager';
 
-import { type LocationService, toPosition } from '../location';
+import { SerialQueue } from '@/lib/SerialQueue';
 
-const UPDATE_INTERVAL_MS = 2000;
+import { type LocationService, type PositionListener, toPosition } from '../location';
+
+const TASK_NAME = 'fieldroom.location';
+const UPDATE_OPTIONS = { accuracy: Accuracy.Highest, timeInterval: 2000, distanceInterval: 0 };
+
+const backgroundListeners = new Set<PositionListener>();
+/** Keeps the stop of one watch from overtaking the start of the next. */
+const taskQueue = new SerialQueue();
+
+function stopUnusedTask(): Promise<void> {
+  return taskQueue.runTask(async () => {
+    if (backgroundListeners.size === 0) await stopLocationUpdatesAsync(TASK_NAME);
+  });
+}
+
+defineTask<{ locations: LocationObject[] }>(TASK_NAME, async ({ data, error }) => {
+  const fix = error ? undefined : data.locations.at(-1);
+  if (fix) backgroundListeners.forEach((listener) => listener(toPosition(fix)));
+  // The OS restores the task after the app was killed, when nothing listens any more.
+  await stopUnusedTask();
+});
 
 export const nativeLocation: LocationService = {
   async watchPosition(listener) {
-    const subscription = await watchPositionAsync(
-      { accuracy: Accuracy.Highest, timeInterval: UPDATE_INTERVAL_MS, distanceInterval: 0 },
-      (fix) => listener(toPosition(fix)),
+    const subscription = await watchPositionAsync(UPDATE_OPTIONS, (fix) =>
+      listener(toPosition(fix)),
     );
     return () => subscription.remove();
+  },
+
+  async watchPositionInBackground(listener, notification) {
+    await taskQueue.runTask(async () => {
+      await startLocationUpdatesAsync(TASK_NAME, {
+        ...UPDATE_OPTIONS,
+        pausesUpdatesAutomatically: false,
+        showsBackgroundLocationIndicator: true,
+        foregroundService: {
+          notificationTitle: notification.title,
+          notificationBody: notification.body,
+          killServiceOnDestroy: true,
+        },
+      });
+      backgroundListeners.add(listener);
+    });
+    return () => {
+      backgroundListeners.delete(listener);
+      void stopUnusedTask();
+    };
   },
 };

@@ -1,14 +1,16 @@
 import type { OperationDescription, OperationHandler, OperationHandlers } from '../types';
 import { assetHandlers, type AssetOperation } from './assets';
 import { folderHandlers, type FolderOperation } from './folders';
+import { locationHandlers, type LocationOperation } from './locations';
 import { uploadHandlers, type UploadOperation } from './uploads';
 
 /** Every write that can wait offline. Operations are stored, so their shapes are a data format. */
-export type Operation = AssetOperation | FolderOperation | UploadOperation;
+export type Operation = AssetOperation | FolderOperation | LocationOperation | UploadOperation;
 
 const handlers: OperationHandlers<Operation> = {
   ...assetHandlers,
   ...folderHandlers,
+  ...locationHandlers,
   ...uploadHandlers,
 };
 

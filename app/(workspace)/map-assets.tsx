@@ -1,0 +1,1 @@
+export { MapAssetsScreen as default } from '@/features/map';

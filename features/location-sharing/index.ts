@@ -1,0 +1,2 @@
+export { ShareLocationRow } from './ShareLocationRow';
+export { useSharedLocationPings, useStreamLocationPings } from './useLocationPings';
