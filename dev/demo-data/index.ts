@@ -1,9 +1,11 @@
 import type { Backend } from '../backend/backend';
 import { loadLibrary } from './library';
+import { loadTags } from './tags';
 import { loadTeam } from './team';
 
 /** Fills a new backend through its command line and its public API. */
 export async function loadDemoData(backend: Backend): Promise<void> {
   const team = await loadTeam(backend);
-  await loadLibrary(team);
+  const library = await loadLibrary(team);
+  await loadTags(team, library);
 }

@@ -19,6 +19,7 @@ import {
 import { spacing } from '@/constants/theme';
 import { AssetPlaceholderScreen, useAssetActions, useRouteAsset } from '@/features/assets';
 import { getFolderIcon, useFolderTree } from '@/features/folders';
+import { TagSection } from '@/features/tags';
 import { UploadBanner } from '@/features/uploads';
 import { useWorkspace } from '@/features/workspace';
 import { formatBytes, formatDateTime, joinDetails } from '@/lib/format';
@@ -100,6 +101,7 @@ function AssetDetail({ asset }: { asset: LibraryAsset }): ReactNode {
           {asset.mime.startsWith('text/') && asset.remote?.uploadState === 'done' && (
             <TextPreview assetId={asset.id} />
           )}
+          <TagSection asset={asset} />
           <LocationSection asset={asset} canManage={actions.canManage} />
           <DetailsSection asset={asset} />
         </View>

@@ -54,7 +54,9 @@ export function AssetImage({
       );
     }
     if (remote?.hasPreview) {
-      return <ServerImage path={`/assets/${asset.id}/${variant}`} {...imageProps} />;
+      return (
+        <ServerImage path={`/assets/${asset.id}/${variant}`} orgId={remote.orgId} {...imageProps} />
+      );
     }
     return (
       <Icon

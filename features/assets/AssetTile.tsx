@@ -5,7 +5,8 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Badge, Text, Touchable } from '@/components';
 import { palette, spacing } from '@/constants/theme';
-import { formatDuration } from '@/lib/format';
+import { useTagLabels } from '@/features/tags';
+import { formatDuration, joinDetails } from '@/lib/format';
 import type { LibraryAsset } from '@/lib/library/types';
 
 import { AssetImage } from './AssetImage';
@@ -57,6 +58,7 @@ export function AssetTile({
   onLongPress,
 }: AssetTileProps): ReactNode {
   const status = describeStatus(asset, useUploadStatus(asset));
+  const tagLabels = useTagLabels(asset.tags);
   const isLocated = asset.lat !== null;
   const labelParts = [
     asset.title,
@@ -89,6 +91,11 @@ export function AssetTile({
         <Text variant="smallStrong" color="white" compact style={styles.title}>
           {asset.title}
         </Text>
+        {tagLabels.length > 0 && (
+          <Text variant="small" color="white" compact>
+            {joinDetails(...tagLabels)}
+          </Text>
+        )}
       </LinearGradient>
       {isSelected && <View style={[StyleSheet.absoluteFill, styles.selection]} />}
     </Touchable>

@@ -1,11 +1,18 @@
 import { Portal } from '@rn-primitives/portal';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button, createThemedStyles, SectionTitle, useHardwareBack } from '@/components';
+import {
+  Button,
+  createThemedStyles,
+  SectionTitle,
+  ToolButton,
+  useHardwareBack,
+} from '@/components';
 import { radius, spacing } from '@/constants/theme';
+import { TagEditorSheet, useCanTag } from '@/features/tags';
 import type { LibraryAsset } from '@/lib/library/types';
 
 import { useAssetActions } from './useAssetActions';
@@ -22,6 +29,8 @@ export function SelectionBar({
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const actions = useAssetActions(assets, { onTransferred: onClear, onDeleted: onClear });
+  const canTag = useCanTag(assets);
+  const [isTagging, setIsTagging] = useState(false);
   useHardwareBack(onClear);
 
   return (
@@ -32,10 +41,20 @@ export function SelectionBar({
             title={t('assets.selectedCount', { count: assets.length })}
             action={<Button pill tone="link" label={t('common.cancel')} onPress={onClear} />}
           />
-          <View style={styles.actions}>{actions.buttons}</View>
+          <View style={styles.actions}>
+            {canTag && (
+              <ToolButton
+                icon="pricetag-outline"
+                label={t('tags.tag')}
+                onPress={() => setIsTagging(true)}
+              />
+            )}
+            {actions.buttons}
+          </View>
         </View>
       </Portal>
       {actions.sheet}
+      {isTagging && <TagEditorSheet assets={assets} onClose={() => setIsTagging(false)} />}
     </>
   );
 }

@@ -21,9 +21,9 @@ function findInCachedLists(
   queryClient: QueryClient,
   assetId: string,
 ): { initialData?: AssetRead; initialDataUpdatedAt?: number } {
-  const lists = queryClient
-    .getQueryCache()
-    .findAll({ queryKey: [{ _id: 'listAssets', _infinite: true }] });
+  const lists = ['listAssets', 'searchAssets'].flatMap((name) =>
+    queryClient.getQueryCache().findAll({ queryKey: [{ _id: name, _infinite: true }] }),
+  );
   for (const { state } of lists.sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)) {
     const pages = (state.data as InfiniteData<Page<AssetRead>> | undefined)?.pages ?? [];
     const asset = pages.flatMap((page) => page.items).find(({ id }) => id === assetId);

@@ -1,11 +1,21 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
+import {
+  type InfiniteData,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import type { QueryStatus } from '@/components';
 import { useFolderTree } from '@/features/folders';
-import { useUserData, useWorkspace } from '@/features/workspace';
-import { listAssetsInfiniteOptions } from '@/lib/api';
+import { useAttributes, useUserData, useWorkspace } from '@/features/workspace';
+import { listAssetsInfiniteOptions, type PageAssetRead } from '@/lib/api';
 import { cursorPaging, loadNextPage } from '@/lib/api/pagination';
+import {
+  applyFilter,
+  type AssetFilter,
+  buildFilterQuery,
+  DEFAULT_FILTER,
+} from '@/lib/library/assetFilter';
 import type { LibraryAsset, Storage } from '@/lib/library/types';
 import { selectNewestVersions } from '@/lib/library/versions';
 
@@ -19,41 +29,53 @@ export interface AssetList {
   loadNextPage(): void;
 }
 
-function compareNewestFirst(a: LibraryAsset, b: LibraryAsset): number {
-  return Date.parse(b.capturedAt) - Date.parse(a.capturedAt);
+function useAssetPages(
+  folderId: string | undefined,
+  filter: AssetFilter,
+  enabled: boolean,
+): UseInfiniteQueryResult<InfiniteData<PageAssetRead>> {
+  const { client } = useWorkspace();
+  const query = { folderId, ...buildFilterQuery(filter, useAttributes()) };
+  return useInfiniteQuery({
+    ...listAssetsInfiniteOptions({ client, query }),
+    ...cursorPaging,
+    enabled,
+  });
 }
 
-/** Lists the assets of one folder, or of the whole storage without `folderId`, newest first. */
-export function useAssetList(storage: Storage, folderId?: string): AssetList {
-  const { client } = useWorkspace();
+/** Lists the assets of one folder, or of the whole storage without `folderId`. */
+export function useAssetList(
+  storage: Storage,
+  folderId?: string,
+  filter = DEFAULT_FILTER,
+): AssetList {
   const folderTree = useFolderTree();
+  const attributes = useAttributes();
   const isFolderUnsent = useUserData(({ outbox }) =>
     [...outbox.values()].some(
       ({ operation }) => operation.type === 'folder.create' && operation.body.id === folderId,
     ),
   );
   const isOnServer = storage === 'server' && !isFolderUnsent;
-  const query = useInfiniteQuery({
-    ...listAssetsInfiniteOptions({ client, query: { folderId } }),
-    ...cursorPaging,
-    enabled: isOnServer,
-  });
-  const fetched = useMemo(() => query.data?.pages.flatMap((page) => page.items), [query.data]);
-  const merged = useMergedAssets(fetched, query.dataUpdatedAt);
+  const query = useAssetPages(folderId, filter, isOnServer);
+  const cachedUnfiltered = useAssetPages(folderId, DEFAULT_FILTER, false);
+  // Until the server answers, and offline, the filter applies to the cached unfiltered list.
+  const { data, dataUpdatedAt } = query.data || query.error ? query : cachedUnfiltered;
+  const fetched = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);
+  const merged = useMergedAssets(fetched, dataUpdatedAt);
 
   const assets = useMemo(() => {
     const isListed = (asset: LibraryAsset): boolean =>
       folderId
         ? asset.folderId === folderId
         : !folderTree.isLoaded || !!folderTree.tree.findFolder(asset.folderId);
-    return selectNewestVersions(
-      merged.filter((asset) => asset.storage === storage && isListed(asset)),
-    ).sort(compareNewestFirst);
-  }, [merged, storage, folderId, folderTree]);
+    const listed = merged.filter((asset) => asset.storage === storage && isListed(asset));
+    return applyFilter(selectNewestVersions(listed), filter, attributes);
+  }, [merged, storage, folderId, folderTree, filter, attributes]);
 
   return {
     assets,
-    isLoaded: !isOnServer || fetched !== undefined,
+    isLoaded: !isOnServer || (fetched !== undefined && !query.isLoading),
     query,
     loadNextPage() {
       if (isOnServer) loadNextPage(query);

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, ChipGroup } from '@/components';
+import { Chip } from '@/components';
 import { getFolderIcon, useFolderTree } from '@/features/folders';
 import type { LibraryFolder } from '@/lib/library/types';
 
@@ -12,7 +12,7 @@ export function Breadcrumbs({ folder }: { folder: LibraryFolder }): ReactNode {
   const { t } = useTranslation();
   const ancestors = useFolderTree().tree.listPath(folder.parentId);
   return (
-    <ChipGroup>
+    <>
       <Chip
         tone="tonal"
         icon={folder.visibility === 'shared' ? 'people' : getFolderIcon(folder)}
@@ -30,6 +30,6 @@ export function Breadcrumbs({ folder }: { folder: LibraryFolder }): ReactNode {
           onPress={() => openFolder({ id })}
         />
       ))}
-    </ChipGroup>
+    </>
   );
 }

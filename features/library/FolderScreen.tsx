@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
+  ChipGroup,
   EmptyState,
   goBack,
   Header,
@@ -17,8 +18,10 @@ import { radius, spacing } from '@/constants/theme';
 import { AssetGrid, useAssetList } from '@/features/assets';
 import { describeFolderContents, useFolderActions, useFolderTree } from '@/features/folders';
 import { useImport } from '@/features/importing';
+import { FilterChips, useAssetFilter } from '@/features/tags';
 import { UploadSummaryCard } from '@/features/uploads';
 import { OfflineBanner } from '@/features/workspace';
+import { hasCriteria } from '@/lib/library/assetFilter';
 import type { LibraryFolder } from '@/lib/library/types';
 
 import { Breadcrumbs } from './Breadcrumbs';
@@ -47,7 +50,8 @@ function FolderContents({ folder }: { folder: LibraryFolder }): ReactNode {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const { tree } = useFolderTree();
-  const list = useAssetList(folder.storage, folder.id);
+  const filtering = useAssetFilter();
+  const list = useAssetList(folder.storage, folder.id, filtering.filter);
   const folderActions = useFolderActions();
   const importing = useImport(folder.id);
   const showMenu = useActionMenu();
@@ -55,7 +59,10 @@ function FolderContents({ folder }: { folder: LibraryFolder }): ReactNode {
 
   const header = (
     <View style={styles.header}>
-      <Breadcrumbs folder={folder} />
+      <ChipGroup>
+        <Breadcrumbs folder={folder} />
+        <FilterChips controls={filtering} />
+      </ChipGroup>
       <UploadSummaryCard />
       {subfolders.length > 0 && (
         <SubfolderGrid
@@ -69,6 +76,11 @@ function FolderContents({ folder }: { folder: LibraryFolder }): ReactNode {
   return (
     <Screen>
       <Header title={folder.name} subtitle={describeFolderContents(tree, folder)}>
+        <IconButton
+          icon="options-outline"
+          label={t('tags.filterAndSort')}
+          onPress={filtering.openSheet}
+        />
         <IconButton icon="add" label={t('importing.title')} onPress={importing.startImport} />
         <IconButton
           icon="ellipsis-horizontal"
@@ -79,10 +91,12 @@ function FolderContents({ folder }: { folder: LibraryFolder }): ReactNode {
       <OfflineBanner />
       <AssetGrid
         list={list}
-        isGroupedByDay
+        isGroupedByDay={filtering.filter.sortKey === 'capturedAt'}
         header={header}
         emptyState={
-          subfolders.length > 0 ? null : <NoAssetsState onImport={importing.startImport} />
+          subfolders.length > 0 && !hasCriteria(filtering.filter) ? null : (
+            <NoAssetsState filtering={filtering} onImport={importing.startImport} />
+          )
         }
       />
       <IconButton
@@ -95,6 +109,7 @@ function FolderContents({ folder }: { folder: LibraryFolder }): ReactNode {
       />
       {folderActions.sheet}
       {importing.sheet}
+      {filtering.sheet}
     </Screen>
   );
 }

@@ -3,13 +3,23 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Screen, SectionTitle, TabHeader, useActionMenu } from '@/components';
+import {
+  Button,
+  ChipGroup,
+  IconButton,
+  Screen,
+  SectionTitle,
+  TabHeader,
+  useActionMenu,
+} from '@/components';
 import { spacing } from '@/constants/theme';
 import { AssetGrid, useAssetList } from '@/features/assets';
 import { StorageTabs, useFolderActions, useFolderTree } from '@/features/folders';
 import { useImport } from '@/features/importing';
+import { FilterChips, useAssetFilter } from '@/features/tags';
 import { UploadSummaryCard } from '@/features/uploads';
 import { OfflineBanner, useOrganisation, usePreferences, useWorkspace } from '@/features/workspace';
+import { hasCriteria } from '@/lib/library/assetFilter';
 
 import { ActionCards } from './ActionCards';
 import { BinCarousel } from './BinCarousel';
@@ -21,7 +31,9 @@ export function LibraryScreen(): ReactNode {
   const organisation = useOrganisation();
   const { storage } = usePreferences();
   const bins = useFolderTree().tree.listBins(storage);
-  const list = useAssetList(storage);
+  const filtering = useAssetFilter();
+  const list = useAssetList(storage, undefined, filtering.filter);
+  const isFiltered = hasCriteria(filtering.filter);
   const folderActions = useFolderActions();
   const importing = useImport();
   const showMenu = useActionMenu();
@@ -35,7 +47,7 @@ export function LibraryScreen(): ReactNode {
         onNewFolder={() => folderActions.startNewFolder(storage)}
       />
       <UploadSummaryCard />
-      {bins.length > 0 && (
+      {bins.length > 0 && !isFiltered && (
         <View>
           <SectionTitle
             title={t('library.bins')}
@@ -54,21 +66,40 @@ export function LibraryScreen(): ReactNode {
           />
         </View>
       )}
-      {list.assets.length > 0 && <SectionTitle title={t('library.recent')} />}
+      <View>
+        {list.assets.length > 0 && (
+          <SectionTitle title={t(isFiltered ? 'library.matches' : 'library.recent')} />
+        )}
+        <ChipGroup>
+          <FilterChips controls={filtering} />
+        </ChipGroup>
+      </View>
     </View>
   );
 
   return (
     <Screen>
-      <TabHeader title={t('library.title')} subtitle={organisation?.name} />
+      <TabHeader title={t('library.title')} subtitle={organisation?.name}>
+        <IconButton
+          icon="options-outline"
+          label={t('tags.filterAndSort')}
+          onPress={filtering.openSheet}
+        />
+        <IconButton
+          icon="search"
+          label={t('search.title')}
+          onPress={() => router.push('/search')}
+        />
+      </TabHeader>
       <OfflineBanner />
       <AssetGrid
         list={list}
         header={header}
-        emptyState={<NoAssetsState onImport={importing.startImport} />}
+        emptyState={<NoAssetsState filtering={filtering} onImport={importing.startImport} />}
       />
       {folderActions.sheet}
       {importing.sheet}
+      {filtering.sheet}
     </Screen>
   );
 }

@@ -13,6 +13,13 @@ export function TabLayout(): ReactNode {
     { route: 'index', label: t('library.title'), icon: 'albums-outline', activeIcon: 'albums' },
     { route: 'map', label: t('map.title'), icon: 'map-outline', activeIcon: 'map' },
     {
+      route: 'plan',
+      label: t('plan.title'),
+      icon: 'calendar-outline',
+      activeIcon: 'calendar',
+      permission: 'attributes.manage',
+    },
+    {
       route: 'profile',
       label: t('profile.title'),
       icon: 'person-circle-outline',

@@ -10,7 +10,13 @@ import { useOrganisationSync } from '@/features/auth';
 import { FolderTreeProvider } from '@/features/folders';
 import { useSharedLocationPings } from '@/features/location-sharing';
 import { useFailureToasts } from '@/features/uploads';
-import { useActiveServer, useMembers, useRuntime, WorkspaceContext } from '@/features/workspace';
+import {
+  useActiveServer,
+  useAttributes,
+  useMembers,
+  useRuntime,
+  WorkspaceContext,
+} from '@/features/workspace';
 import { findIdentity } from '@/lib/workspace/identity';
 
 /** Work that runs for as long as a workspace is open, whichever screen is shown. */
@@ -18,7 +24,8 @@ function WorkspaceEffects(): ReactNode {
   useOrganisationSync();
   useFailureToasts();
   useSharedLocationPings();
-  // Keeps the members' names cached for offline use.
+  // Keeps the attributes and the members' names cached for offline use.
+  useAttributes();
   useMembers();
   return null;
 }

@@ -11,10 +11,12 @@ const MAX_RETRY_COUNT = 2;
 interface ServerImageProps extends Omit<ImageProps, 'source'> {
   /** Relative to the server's base URL. */
   path: string;
+  /** The default is the current organisation. */
+  orgId?: string;
 }
 
 /** An image that needs the member's token. expo-image bypasses the client and its token refresh. */
-export function ServerImage({ path, ...props }: ServerImageProps): ReactNode {
+export function ServerImage({ path, orgId, ...props }: ServerImageProps): ReactNode {
   const workspace = useWorkspace();
   const isOnline = useIsOnline();
   const [attempt, setAttempt] = useState({ path, count: 0, hasFailed: false });
@@ -39,10 +41,10 @@ export function ServerImage({ path, ...props }: ServerImageProps): ReactNode {
     () =>
       accessToken && {
         uri: workspace.baseUrl + path,
-        headers: workspace.buildHeaders(accessToken),
+        headers: { ...workspace.buildHeaders(accessToken), 'X-Org-Id': orgId ?? workspace.orgId },
         cacheKey: workspace.scope + path,
       },
-    [workspace, path, accessToken],
+    [workspace, path, orgId, accessToken],
   );
 
   return (

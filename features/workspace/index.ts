@@ -9,6 +9,7 @@ export {
   usePreferences,
   useUserData,
 } from './storeHooks';
+export { useAttributes, useAttributesQuery } from './useAttributes';
 export { useMembers } from './useMembers';
 export { usePendingOperations } from './usePendingOperations';
 export { usePullToRefresh } from './usePullToRefresh';

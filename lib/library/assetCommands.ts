@@ -81,7 +81,13 @@ export async function copyAsset(
   if (destination.storage === 'server' && deviceCopy?.uploadedAt !== null) {
     await workspace.outbox.enqueue({ type: 'asset.copy', sourceId: asset.id, copy });
   } else if (deviceCopy) {
-    const deviceAsset = { ...deviceCopy, ...copy, uploadedAt: null, isKeptOffline: false };
+    const deviceAsset = {
+      ...deviceCopy,
+      ...copy,
+      tags: asset.tags,
+      uploadedAt: null,
+      isKeptOffline: false,
+    };
     await workspace.userData.runTransaction((transaction) =>
       placeAsset(transaction, deviceAsset, destination),
     );

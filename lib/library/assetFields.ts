@@ -30,14 +30,15 @@ export function pickAssetFields(asset: AssetFields): AssetFields {
 }
 
 export function fromDeviceAsset(deviceCopy: DeviceAsset): LibraryAsset {
-  return { ...deviceCopy, remote: null, deviceCopy };
+  return { ...deviceCopy, tags: deviceCopy.tags ?? {}, remote: null, deviceCopy };
 }
 
 export function fromRemoteAsset(
   remote: AssetRead,
   deviceCopy: DeviceAsset | null = null,
 ): LibraryAsset {
-  const asset: LibraryAsset = { ...remote, storage: 'server', remote, deviceCopy };
+  const tags = Object.fromEntries(remote.tags.map((tag) => [tag.attributeId, tag.value]));
+  const asset: LibraryAsset = { ...remote, tags, storage: 'server', remote, deviceCopy };
   if (!deviceCopy || remote.processingState !== 'pending') return asset;
   // The server has not read the file yet, so the phone knows more about it.
   const { capturedAt, width, height, durationMs } = deviceCopy;

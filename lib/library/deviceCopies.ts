@@ -47,6 +47,7 @@ export async function downloadDeviceCopy(
   const id = overrides.id ?? asset.id;
   const deviceAsset: DeviceAsset = {
     ...pickAssetFields(asset),
+    tags: asset.tags,
     storage: 'server',
     filePath: buildOriginalPath(id, asset.mime),
     sourceUri: await exportOriginal(workspace, asset),

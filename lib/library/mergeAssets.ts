@@ -2,6 +2,7 @@ import type { AssetRead } from '@/lib/api';
 import type { PendingOperation } from '@/lib/sync/types';
 
 import { fromDeviceAsset, fromRemoteAsset } from './assetFields';
+import { withTag } from './tags';
 import type { AssetFields, DeviceAsset, LibraryAsset } from './types';
 
 export interface AssetSources {
@@ -38,7 +39,9 @@ export function mergeAssets({
 
   function getOrCreateAsset(fields: AssetFields): LibraryAsset {
     const deviceCopy = deviceAssets.get(fields.id) ?? null;
-    return assets.get(fields.id) ?? { ...fields, storage: 'server', remote: null, deviceCopy };
+    return (
+      assets.get(fields.id) ?? { ...fields, tags: {}, storage: 'server', remote: null, deviceCopy }
+    );
   }
 
   const deletedIds = new Set<string>();
@@ -61,6 +64,11 @@ export function mergeAssets({
         deletedIds.delete(operation.asset.id);
         assets.set(operation.asset.id, getOrCreateAsset(operation.asset));
         break;
+      case 'tag.set': {
+        const asset = assets.get(operation.assetId);
+        if (asset) asset.tags = withTag(asset.tags, operation.attributeId, operation.value);
+        break;
+      }
       case 'upload.cancel':
         if (!deviceAssets.has(operation.assetId)) deletedIds.add(operation.assetId);
         break;

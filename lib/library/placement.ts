@@ -35,4 +35,7 @@ export function placeAsset(
     folderIds: [...ancestorIds, folderId],
   });
   enqueueOperation(transaction, { type: 'upload.send', assetId: id, title, sizeBytes });
+  for (const [attributeId, value] of Object.entries(asset.tags ?? {})) {
+    enqueueOperation(transaction, { type: 'tag.set', assetId: id, title, attributeId, value });
+  }
 }

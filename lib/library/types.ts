@@ -2,6 +2,9 @@ import type { AssetRead, Visibility } from '@/lib/api';
 
 export type Storage = 'local' | 'server';
 
+/** Tag values by attribute id. */
+export type TagValues = Record<string, string>;
+
 /** What is known about an asset with or without the server. */
 export type AssetFields = Pick<
   AssetRead,
@@ -39,11 +42,13 @@ export interface DeviceAsset extends AssetFields {
   uploadedAt: number | null;
   /** "Free up space" skips the asset. */
   isKeptOffline: boolean;
+  tags?: TagValues;
 }
 
 /** An asset as screens show it: the server's row, the device's copy and queued writes, merged. */
 export interface LibraryAsset extends AssetFields {
   storage: Storage;
+  tags: TagValues;
   remote: AssetRead | null;
   deviceCopy: DeviceAsset | null;
 }

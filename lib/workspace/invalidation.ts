@@ -12,11 +12,19 @@ export const LIBRARY_QUERIES: QueryName[] = [
   'listMapClusters',
   'listTrashedAssets',
   'listTrashedFolders',
+  'searchAssets',
+];
+
+export const ATTRIBUTE_QUERIES: QueryName[] = [
+  'listAttributes',
+  'listAttributeUsage',
+  ...LIBRARY_QUERIES,
 ];
 
 /** The queries that each socket event makes stale. */
 export const QUERIES_BY_EVENT: Partial<Record<ServerEvent['type'], QueryName[]>> = {
   'asset.updated': LIBRARY_QUERIES,
+  'attribute.updated': ATTRIBUTE_QUERIES,
   'folder.updated': LIBRARY_QUERIES,
   'location.removed': ['listPositions'],
   'member.updated': ['getMe', 'listMembers', 'listOrganisations', ...LIBRARY_QUERIES],

@@ -7,10 +7,13 @@ export interface Preferences {
   storage: Storage;
   /** The folder that last received a capture or an import, in each storage. */
   lastFolderIds: Partial<Record<Storage, string>>;
+  /** Newest first. */
+  recentSearches: string[];
 }
 
 export const DEFAULT_PREFERENCES: Preferences = {
   isWifiOnly: false,
   storage: 'server',
   lastFolderIds: {},
+  recentSearches: [],
 };

@@ -1,4 +1,5 @@
 import assets from './assets.json';
+import attributes from './attributes.json';
 import auth from './auth.json';
 import capture from './capture.json';
 import common from './common.json';
@@ -8,14 +9,18 @@ import importing from './importing.json';
 import library from './library.json';
 import map from './map.json';
 import operations from './operations.json';
+import plan from './plan.json';
 import profile from './profile.json';
+import search from './search.json';
 import servers from './servers.json';
 import storage from './storage.json';
+import tags from './tags.json';
 import trash from './trash.json';
 import uploads from './uploads.json';
 
 export const en = {
   assets,
+  attributes,
   auth,
   capture,
   common,
@@ -25,9 +30,12 @@ export const en = {
   library,
   map,
   operations,
+  plan,
   profile,
+  search,
   servers,
   storage,
+  tags,
   trash,
   uploads,
 };

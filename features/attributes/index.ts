@@ -1,0 +1,1 @@
+export { AttributeManager } from './AttributeManager';

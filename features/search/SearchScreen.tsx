@@ -1,0 +1,63 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { Chip, ChipGroup, Screen } from '@/components';
+import { spacing } from '@/constants/theme';
+import { FilterChips, OptionChip, useAssetFilter } from '@/features/tags';
+import { OfflineBanner, useActiveServer, useWorkspace } from '@/features/workspace';
+import { hasCriteria } from '@/lib/library/assetFilter';
+
+import { RecentSearches, rememberSearch } from './RecentSearches';
+import { ResultList } from './ResultList';
+import { SearchBar } from './SearchBar';
+import { useSearchResults } from './useSearchResults';
+
+export function SearchScreen(): ReactNode {
+  const { t } = useTranslation();
+  const workspace = useWorkspace();
+  const organisationCount = useActiveServer()?.account?.organisations.length ?? 0;
+  const [text, setText] = useState('');
+  const [allOrganisations, setAllOrganisations] = useState(false);
+  const filtering = useAssetFilter();
+  const search = useSearchResults(text, filtering.filter, allOrganisations);
+  const saveSearch = (): void => rememberSearch(workspace, text.trim());
+
+  return (
+    <Screen>
+      <SearchBar text={text} onChange={setText} onSubmit={saveSearch} />
+      <View style={styles.chips}>
+        <ChipGroup>
+          <Chip
+            icon="options-outline"
+            label={t('tags.filterAndSort')}
+            onPress={() => {
+              Keyboard.dismiss();
+              filtering.openSheet();
+            }}
+          />
+          <FilterChips controls={filtering} />
+          {organisationCount > 1 && (
+            <OptionChip
+              role="checkbox"
+              label={t('search.allOrganisations')}
+              selected={allOrganisations}
+              onPress={() => setAllOrganisations(!allOrganisations)}
+            />
+          )}
+        </ChipGroup>
+      </View>
+      <OfflineBanner />
+      {text.trim() !== '' || hasCriteria(filtering.filter) ? (
+        <ResultList search={search} onOpen={saveSearch} />
+      ) : (
+        <RecentSearches onSelect={setText} />
+      )}
+      {filtering.sheet}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { paddingHorizontal: spacing.page, paddingBottom: spacing.xs },
+});

@@ -1,0 +1,151 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, ChipGroup, Section, Sheet } from '@/components';
+import { spacing } from '@/constants/theme';
+import { useAttributes } from '@/features/workspace';
+import { zAssetKind } from '@/lib/api/generated/zod.gen';
+import { type AssetFilter, DEFAULT_FILTER, SORT_FIELDS } from '@/lib/library/assetFilter';
+import { withTag } from '@/lib/library/tags';
+
+import { DayField } from './DayField';
+import { OptionChip } from './OptionChip';
+import { describeSortOrder } from './sortLabels';
+import { TagValueList } from './TagValueList';
+
+interface FilterProps {
+  filter: AssetFilter;
+  onChange(changes: Partial<AssetFilter>): void;
+}
+
+/** Each change applies to the list at once. */
+export function FilterSheet({ onClose, ...props }: FilterProps & { onClose(): void }): ReactNode {
+  const { t } = useTranslation();
+  const { filter, onChange } = props;
+  return (
+    <Sheet title={t('tags.filterAndSort')} onClose={onClose}>
+      <View>
+        <Section title={t('tags.title')}>
+          <TagValueList
+            tagSets={[filter.tags]}
+            onChange={(attributeId, value) =>
+              onChange({ tags: withTag(filter.tags, attributeId, value) })
+            }
+          />
+        </Section>
+        <ContentSection {...props} />
+        <DateRangeSection {...props} />
+        <SortSection {...props} />
+      </View>
+      <View style={styles.row}>
+        <Button
+          tone="neutral"
+          label={t('tags.reset')}
+          style={styles.cell}
+          onPress={() => onChange(DEFAULT_FILTER)}
+        />
+        <Button label={t('common.done')} style={styles.cell} onPress={onClose} />
+      </View>
+    </Sheet>
+  );
+}
+
+function ContentSection({ filter: { kinds, isLocated }, onChange }: FilterProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('tags.kindAndLocation')}>
+      <ChipGroup>
+        {zAssetKind.options.map((kind) => (
+          <OptionChip
+            key={kind}
+            role="checkbox"
+            label={t(`assets.kinds.${kind}`)}
+            selected={kinds.includes(kind)}
+            onPress={() =>
+              onChange({
+                kinds: kinds.includes(kind)
+                  ? kinds.filter((other) => other !== kind)
+                  : [...kinds, kind],
+              })
+            }
+          />
+        ))}
+        {[true, false].map((value) => (
+          <OptionChip
+            key={String(value)}
+            role="checkbox"
+            label={t(value ? 'assets.located' : 'assets.noLocation')}
+            selected={isLocated === value}
+            onPress={() => onChange({ isLocated: isLocated === value ? null : value })}
+          />
+        ))}
+      </ChipGroup>
+    </Section>
+  );
+}
+
+/** Moving one end past the other moves both, so the range is never reversed. */
+function DateRangeSection({ filter: { from, to }, onChange }: FilterProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('tags.captured')}>
+      <View style={[styles.row, styles.dates]}>
+        <View style={styles.cell}>
+          <DayField
+            label={t('tags.from')}
+            value={from}
+            onChange={(day) => onChange({ from: day, to: to && to < day ? day : to })}
+          />
+        </View>
+        <View style={styles.cell}>
+          <DayField
+            label={t('tags.to')}
+            value={to}
+            onChange={(day) => onChange({ to: day, from: from && from > day ? day : from })}
+          />
+        </View>
+      </View>
+    </Section>
+  );
+}
+
+function SortSection({ filter: { sortKey, isDescending }, onChange }: FilterProps): ReactNode {
+  const { t } = useTranslation();
+  const attributes = useAttributes();
+  const options = [
+    ...SORT_FIELDS.map((id) => ({ id, name: t(`tags.sort.${id}.name`) })),
+    ...attributes,
+  ];
+  const directionButton = (
+    <Button
+      pill
+      tone="link"
+      icon="swap-vertical"
+      label={describeSortOrder(sortKey, isDescending, attributes)}
+      style={styles.direction}
+      onPress={() => onChange({ isDescending: !isDescending })}
+    />
+  );
+  return (
+    <Section title={t('tags.sortBy')} action={directionButton}>
+      <ChipGroup>
+        {options.map(({ id, name }) => (
+          <OptionChip
+            key={id}
+            label={name}
+            selected={id === sortKey}
+            onPress={() => onChange({ sortKey: id, isDescending: id !== 'title' })}
+          />
+        ))}
+      </ChipGroup>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md },
+  cell: { flex: 1 },
+  dates: { paddingVertical: spacing.xs },
+  direction: { maxWidth: '70%' },
+});
