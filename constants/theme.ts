@@ -38,6 +38,8 @@ export const lightColors = {
   error: '#C9302C',
   errorContainer: '#FFE3E3',
   onErrorContainer: '#9B1F1C',
+  ownBubble: '#BED5FF',
+  otherBubble: '#FFE3E3',
 };
 
 export type ThemeColors = typeof lightColors;
@@ -61,6 +63,8 @@ export const darkColors: ThemeColors = {
   error: '#FF6B6B',
   errorContainer: '#553032',
   onErrorContainer: '#FFD9D9',
+  ownBubble: '#2A4C87',
+  otherBubble: '#4A3335',
 };
 
 export const fontFamilies = {

@@ -4,6 +4,12 @@ import { t } from 'i18next';
 import { GIB, KIB, MIB } from '@/constants/limits';
 import type { Coordinates } from '@/lib/device/location';
 
+const MAX_BADGE_COUNT = 99;
+
+export function formatBadgeCount(count: number): string {
+  return count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(count);
+}
+
 export function formatBytes(bytes: number): string {
   if (bytes >= GIB) return t('common.gigabytes', { value: (bytes / GIB).toFixed(1) });
   if (bytes >= MIB) {

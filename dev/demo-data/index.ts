@@ -1,4 +1,5 @@
 import type { Backend } from '../backend/backend';
+import { loadChat } from './chat';
 import { loadLibrary } from './library';
 import { loadTags } from './tags';
 import { loadTeam } from './team';
@@ -8,4 +9,5 @@ export async function loadDemoData(backend: Backend): Promise<void> {
   const team = await loadTeam(backend);
   const library = await loadLibrary(team);
   await loadTags(team, library);
+  await loadChat(team, library);
 }

@@ -4,8 +4,7 @@ import { View } from 'react-native';
 
 import { Badge, createThemedStyles, Icon, type IconName, Text, Touchable } from '@/components';
 import type { Permission } from '@/lib/api';
-
-const MAX_BADGE_COUNT = 99;
+import { formatBadgeCount } from '@/lib/format';
 
 export interface Tab {
   route: string;
@@ -50,10 +49,7 @@ export function TabBar({
             </Text>
             {badgeCount > 0 && (
               <View style={styles.badge}>
-                <Badge
-                  tone="primary"
-                  label={badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(badgeCount)}
-                />
+                <Badge tone="primary" label={formatBadgeCount(badgeCount)} />
               </View>
             )}
           </Touchable>

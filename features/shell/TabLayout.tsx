@@ -2,6 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useTotalUnreadCount } from '@/features/chat';
 import { useOrganisation } from '@/features/workspace';
 
 import { type Tab, TabBar } from './TabBar';
@@ -9,8 +10,16 @@ import { type Tab, TabBar } from './TabBar';
 export function TabLayout(): ReactNode {
   const { t } = useTranslation();
   const permissions = useOrganisation()?.permissions ?? [];
+  const unreadCount = useTotalUnreadCount();
   const tabs: Tab[] = [
     { route: 'index', label: t('library.title'), icon: 'albums-outline', activeIcon: 'albums' },
+    {
+      route: 'chat',
+      label: t('chat.title'),
+      icon: 'chatbubble-ellipses-outline',
+      activeIcon: 'chatbubble-ellipses',
+      badgeCount: unreadCount,
+    },
     { route: 'map', label: t('map.title'), icon: 'map-outline', activeIcon: 'map' },
     {
       route: 'plan',

@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 
 import { Screen } from '@/components';
 import { useOrganisationSync } from '@/features/auth';
+import { MessageBanner } from '@/features/chat';
 import { FolderTreeProvider } from '@/features/folders';
 import { useSharedLocationPings } from '@/features/location-sharing';
 import { useFailureToasts } from '@/features/uploads';
@@ -47,6 +48,7 @@ export function WorkspaceLayout(): ReactNode {
           <BottomSheetModalProvider>
             <Stack screenOptions={{ headerShown: false }} />
             <PortalHost />
+            <MessageBanner />
             <WorkspaceEffects />
           </BottomSheetModalProvider>
         </FolderTreeProvider>

@@ -21,11 +21,22 @@ export const ATTRIBUTE_QUERIES: QueryName[] = [
   ...LIBRARY_QUERIES,
 ];
 
+export const CHANNEL_QUERIES: QueryName[] = ['getChannel', 'listChannels'];
+
 /** The queries that each socket event makes stale. */
 export const QUERIES_BY_EVENT: Partial<Record<ServerEvent['type'], QueryName[]>> = {
   'asset.updated': LIBRARY_QUERIES,
   'attribute.updated': ATTRIBUTE_QUERIES,
+  'channel.updated': CHANNEL_QUERIES,
+  'chat.message': CHANNEL_QUERIES,
+  'chat.message_deleted': CHANNEL_QUERIES,
   'folder.updated': LIBRARY_QUERIES,
   'location.removed': ['listPositions'],
-  'member.updated': ['getMe', 'listMembers', 'listOrganisations', ...LIBRARY_QUERIES],
+  'member.updated': [
+    'getMe',
+    'listMembers',
+    'listOrganisations',
+    ...CHANNEL_QUERIES,
+    ...LIBRARY_QUERIES,
+  ],
 };

@@ -7,6 +7,8 @@ export interface Preferences {
   storage: Storage;
   /** The folder that last received a capture or an import, in each storage. */
   lastFolderIds: Partial<Record<Storage, string>>;
+  /** Text that was typed into a chat and not sent. */
+  draftsByChannelId: Partial<Record<string, string>>;
   /** Newest first. */
   recentSearches: string[];
 }
@@ -15,5 +17,6 @@ export const DEFAULT_PREFERENCES: Preferences = {
   isWifiOnly: false,
   storage: 'server',
   lastFolderIds: {},
+  draftsByChannelId: {},
   recentSearches: [],
 };

@@ -1,7 +1,9 @@
 import assets from './assets.json';
+import assetSharing from './assetSharing.json';
 import attributes from './attributes.json';
 import auth from './auth.json';
 import capture from './capture.json';
+import chat from './chat.json';
 import common from './common.json';
 import errors from './errors.json';
 import folders from './folders.json';
@@ -20,9 +22,11 @@ import uploads from './uploads.json';
 
 export const en = {
   assets,
+  assetSharing,
   attributes,
   auth,
   capture,
+  chat,
   common,
   errors,
   folders,

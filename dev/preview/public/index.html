@@ -21,6 +21,10 @@
       * {
         scrollbar-width: none;
       }
+      /* A multiline input on a phone grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
       /* On a desktop the body is a phone. The transform keeps fixed overlays inside it. */
       @media (min-width: 600px) {
         html {

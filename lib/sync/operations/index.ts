@@ -2,17 +2,24 @@ import type { OperationDescription, OperationHandler, OperationHandlers } from '
 import { assetHandlers, type AssetOperation } from './assets';
 import { folderHandlers, type FolderOperation } from './folders';
 import { locationHandlers, type LocationOperation } from './locations';
+import { messageHandlers, type MessageOperation } from './messages';
 import { tagHandlers, type TagOperation } from './tags';
 import { uploadHandlers, type UploadOperation } from './uploads';
 
 /** Every write that can wait offline. Operations are stored, so their shapes are a data format. */
 export type Operation =
-  AssetOperation | FolderOperation | LocationOperation | TagOperation | UploadOperation;
+  | AssetOperation
+  | FolderOperation
+  | LocationOperation
+  | MessageOperation
+  | TagOperation
+  | UploadOperation;
 
 const handlers: OperationHandlers<Operation> = {
   ...assetHandlers,
   ...folderHandlers,
   ...locationHandlers,
+  ...messageHandlers,
   ...tagHandlers,
   ...uploadHandlers,
 };

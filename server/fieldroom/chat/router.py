@@ -2,14 +2,13 @@ from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Query, Response
+from fastapi import APIRouter, Depends, Response
 from sqlalchemy import select
 
 from fieldroom.chat import messages, queries, service
 from fieldroom.chat.access import get_readable_channel, is_listed_for
 from fieldroom.chat.models import Channel, Message
 from fieldroom.chat.schemas import (
-    MAX_SEQUENCE,
     ChannelCreate,
     ChannelMembersAdd,
     ChannelRead,
@@ -17,6 +16,7 @@ from fieldroom.chat.schemas import (
     MessageCreate,
     MessageRead,
     ReadPositionUpdate,
+    SequenceNumber,
 )
 from fieldroom.core.database import Database
 from fieldroom.core.pagination import Page, Paging, fetch_page
@@ -113,12 +113,21 @@ async def list_messages(
     member: CurrentMember,
     channel: PathChannel,
     paging: Paging,
-    since: Annotated[int | None, Query(ge=0, le=MAX_SEQUENCE)] = None,
+    since: SequenceNumber | None = None,
+    before: SequenceNumber | None = None,
 ) -> Page[MessageRead]:
-    """List the messages after sequence `since` in ascending order, or all from the newest back."""
+    """List messages in ascending order if `since` is given, and otherwise newest first.
+
+    `since` and `before` are exclusive bounds on `sequence`.
+    """
+    statement = select(Message).where(Message.channel_id == channel.id)
+    if since is not None:
+        statement = statement.where(Message.sequence > since)
+    if before is not None:
+        statement = statement.where(Message.sequence < before)
     page = await fetch_page(
         db,
-        select(Message).where(Message.channel_id == channel.id, Message.sequence > (since or 0)),
+        statement,
         paging,
         keys=[Message.sequence],
         descending=since is None,
@@ -130,10 +139,7 @@ async def list_messages(
 
 @router.get("/{channel_id}/deleted-messages")
 async def list_deleted_messages(
-    db: Database,
-    channel: PathChannel,
-    paging: Paging,
-    since: Annotated[int, Query(ge=0, le=MAX_SEQUENCE)],
+    db: Database, channel: PathChannel, paging: Paging, since: SequenceNumber
 ) -> Page[MessageRead]:
     """List the deleted messages after sequence `since`, for a client that has cached them."""
     statement = select(Message).where(

@@ -12,6 +12,7 @@ from fieldroom.core.schemas import ApiModel, Name, WithoutNul
 MAX_MEMBER_IDS = 1000
 MAX_SEQUENCE = 2**53 - 1
 
+SequenceNumber = Annotated[int, Field(ge=0, le=MAX_SEQUENCE)]
 MemberIds = Annotated[set[UUID], Field(max_length=MAX_MEMBER_IDS)]
 
 
@@ -41,7 +42,7 @@ class ChannelMembersAdd(ApiModel):
 
 
 class ReadPositionUpdate(ApiModel):
-    sequence: Annotated[int, Field(ge=0)]
+    sequence: SequenceNumber
 
 
 class MessageCreate(ApiModel):

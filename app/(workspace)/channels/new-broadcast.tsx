@@ -1,0 +1,1 @@
+export { NewBroadcastScreen as default } from '@/features/chat';

@@ -1,0 +1,53 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner, showErrorToast } from '@/components';
+import { confirmSharing } from '@/features/assets';
+import { FolderPickerSheet, useFolderTree } from '@/features/folders';
+import { useWorkspace } from '@/features/workspace';
+import { copyAsset } from '@/lib/library/assetCommands';
+import type { LibraryAsset, LibraryFolder } from '@/lib/library/types';
+
+import { AssetPickerSheet } from './AssetPickerSheet';
+
+interface SharedAssetPickerProps {
+  title: string;
+  /** The asset's copy or upload may still be in the outbox. */
+  onPick(assetId: string): void;
+  onClose(): void;
+}
+
+/** Picks an asset that the team may see. A private or local one is first copied to a shared folder. */
+export function SharedAssetPicker({ title, onPick, onClose }: SharedAssetPickerProps): ReactNode {
+  const { t } = useTranslation();
+  const workspace = useWorkspace();
+  const { tree } = useFolderTree();
+  const [unsharedAsset, setUnsharedAsset] = useState<LibraryAsset | null>(null);
+
+  function pickAsset(asset: LibraryAsset): void {
+    if (tree.findFolder(asset.folderId)?.visibility === 'shared') onPick(asset.id);
+    else setUnsharedAsset(asset);
+  }
+
+  async function pickCopy(asset: LibraryAsset, folder: LibraryFolder): Promise<void> {
+    if (!(await confirmSharing(tree, [asset], folder))) return;
+    onPick(await copyAsset(workspace, asset, tree.toDestination(folder)));
+  }
+
+  if (!unsharedAsset) {
+    return <AssetPickerSheet title={title} onPick={pickAsset} onClose={onClose} />;
+  }
+  return (
+    <FolderPickerSheet
+      title={t('assetSharing.copyTitle')}
+      isDisabled={(folder) => folder.visibility !== 'shared'}
+      onPick={(folder) => pickCopy(unsharedAsset, folder).catch(showErrorToast)}
+      onClose={() => setUnsharedAsset(null)}
+    >
+      <Banner
+        icon="lock-closed-outline"
+        message={t('assetSharing.copyMessage', { title: unsharedAsset.title })}
+      />
+    </FolderPickerSheet>
+  );
+}

@@ -1,0 +1,15 @@
+import { router, useLocalSearchParams } from 'expo-router';
+
+export function openChannel({ id }: { id: string }): void {
+  router.push({ pathname: '/channels/[channelId]', params: { channelId: id } });
+}
+
+/** Closes the screens that created the channel, so that Back leads to the channel list. */
+export function openCreatedChannel(channel: { id: string }): void {
+  router.dismissTo('/chat');
+  openChannel(channel);
+}
+
+export function useRouteChannelId(): string {
+  return useLocalSearchParams<{ channelId: string }>().channelId;
+}
