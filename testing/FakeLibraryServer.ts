@@ -38,6 +38,11 @@ export class FakeLibraryServer extends FakeServer {
     this.addAssetRoute('DELETE /assets/:id(/upload)?', (asset) =>
       respond(this.assets.delete(asset.id), 204),
     );
+    this.addAssetRoute('POST /assets/:id/clips', (source, body) =>
+      source.uploadState === 'done'
+        ? respond(this.addAsset({ ...source, ...body, kind: 'clip', sourceAssetId: source.id }))
+        : refuse(409, 'upload_incomplete'),
+    );
     this.addAssetRoute('GET /assets/:id/upload', (asset) => this.respondWithProgress(asset));
     this.addAssetRoute('POST /assets/:id/upload', (asset, body) => this.appendChunk(asset, body));
   }
@@ -83,6 +88,10 @@ export class FakeLibraryServer extends FakeServer {
       locationSource: 'embedded',
       versionOf: null,
       versionNumber: 1,
+      sourceAssetId: null,
+      inFrame: null,
+      outFrame: null,
+      playbackUrl: null,
       tags: [],
       ...fields,
       capturedAt: fields.capturedAt ?? new Date().toISOString(),

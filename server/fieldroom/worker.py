@@ -13,6 +13,7 @@ CPU_COUNT = os.cpu_count() or 1
 DEFAULT_CONCURRENCY = {
     Queue.DEFAULT: 2,
     Queue.THUMBNAILS: CPU_COUNT,
+    Queue.CLIPS: max(CPU_COUNT // 4, 1),
     Queue.TRANSCODES: max(CPU_COUNT // 4, 1),
     Queue.LIVE: CPU_COUNT,
 }

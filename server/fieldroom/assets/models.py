@@ -52,6 +52,7 @@ class Asset(LibraryItem):
         Index(None, "org_id", "size_bytes", "id"),
         Index(None, "folder_id", "captured_at", "id"),
         Index(None, "version_of", postgresql_where=text("version_of IS NOT NULL")),
+        Index(None, "source_asset_id", postgresql_where=text("source_asset_id IS NOT NULL")),
         Index(None, "deleted_at", postgresql_where=text("deleted_at IS NOT NULL")),
         Index(None, "deletion_root_id", postgresql_where=text("deletion_root_id IS NOT NULL")),
         Index(None, "updated_at", postgresql_where=text("processing_state = 'pending'")),
@@ -93,6 +94,13 @@ class Asset(LibraryItem):
     version_number: Mapped[int] = mapped_column(default=1)
     # True when the owner has uploaded a newer version, which lists show instead.
     is_superseded: Mapped[bool] = mapped_column(default=False)
+
+    # A clip holds the frames of its source from `in_frame` up to, but not including, `out_frame`.
+    source_asset_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("assets.id", ondelete="SET NULL")
+    )
+    in_frame: Mapped[int | None]
+    out_frame: Mapped[int | None]
 
     # The search index. The validators below and `fieldroom.search.indexing` keep it current.
     sort_title: Mapped[str] = map_index_column(Text(collation="C"))

@@ -1,3 +1,4 @@
+from pathlib import Path
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, select
@@ -5,6 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldroom.assets.models import Asset, UploadState
 from fieldroom.core.errors import ConflictError, NotFoundError
+from fieldroom.core.storage import locate_asset_files
 from fieldroom.folders.visibility import is_visible_to
 from fieldroom.organisations.models import Member
 
@@ -27,6 +29,14 @@ async def get_uploaded_asset(db: AsyncSession, member: Member, asset_id: UUID) -
     if asset.upload_state is not UploadState.DONE:
         raise ConflictError("upload_incomplete", f"The upload of asset {asset_id} is incomplete.")
     return asset
+
+
+def require_original(asset: Asset) -> Path:
+    """Return the path of an uploaded asset's file. A clip has no size until it is rendered."""
+    path = locate_asset_files(asset.file_key).original
+    if asset.size_bytes == 0 and not path.exists():
+        raise ConflictError("clip_not_ready", f"Clip {asset.id} has not been rendered.")
+    return path
 
 
 def has_same_original(asset: Asset) -> ColumnElement[bool]:

@@ -12,6 +12,8 @@ from fieldroom.core.pagination import Page, Paging, fetch_page
 from fieldroom.folders.visibility import is_visible_to
 from fieldroom.organisations.dependencies import CurrentMember
 from fieldroom.organisations.idempotency import find_created_row
+from fieldroom.playback.schemas import AssetDetail
+from fieldroom.playback.service import build_asset_detail
 
 router = APIRouter(prefix="/assets", tags=["assets"])
 
@@ -25,15 +27,15 @@ async def create_asset(
 
 
 @router.get("/{asset_id}")
-async def get_asset(db: Database, member: CurrentMember, asset_id: UUID) -> AssetRead:
-    return AssetRead.model_validate(await get_visible_asset(db, member, asset_id))
+async def get_asset(db: Database, member: CurrentMember, asset_id: UUID) -> AssetDetail:
+    return build_asset_detail(member, await get_visible_asset(db, member, asset_id))
 
 
 @router.patch("/{asset_id}")
 async def update_asset(
     db: Database, member: CurrentMember, asset_id: UUID, body: AssetUpdate
-) -> AssetRead:
-    return AssetRead.model_validate(await service.update_asset(db, member, asset_id, body))
+) -> AssetDetail:
+    return build_asset_detail(member, await service.update_asset(db, member, asset_id, body))
 
 
 @router.post("/{asset_id}/copies", status_code=201)

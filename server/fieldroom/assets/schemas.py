@@ -89,6 +89,9 @@ class AssetRead(ApiModel):
     created_at: datetime
     version_of: UUID | None
     version_number: int
+    source_asset_id: UUID | None
+    in_frame: int | None
+    out_frame: int | None
     tags: list[TagRead]
 
 

@@ -27,6 +27,7 @@ class Queue(StrEnum):
 
     DEFAULT = "default"
     THUMBNAILS = "thumbnails"
+    CLIPS = "clips"
     TRANSCODES = "transcodes"
     LIVE = "live"
 

@@ -26,6 +26,10 @@ class AssetFiles:
     def preview(self) -> Path:
         return self.directory / "preview.jpg"
 
+    @property
+    def hls(self) -> Path:
+        return self.directory / "hls"
+
 
 def locate_asset_files(file_key: UUID) -> AssetFiles:
     return AssetFiles(get_settings().media_directory / "assets" / file_key.hex[:2] / file_key.hex)

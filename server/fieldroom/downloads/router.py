@@ -5,7 +5,7 @@ from fastapi import APIRouter, Request, Response
 from fastapi.responses import FileResponse, JSONResponse
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldroom.assets.queries import get_uploaded_asset, get_visible_asset
+from fieldroom.assets.queries import get_uploaded_asset, get_visible_asset, require_original
 from fieldroom.core.database import Database
 from fieldroom.core.errors import NotFoundError
 from fieldroom.core.files import build_file_response
@@ -41,7 +41,7 @@ async def download_original(
     db: Database, member: CurrentMember, asset_id: UUID, request: Request
 ) -> Response:
     asset = await get_uploaded_asset(db, member, asset_id)
-    path = locate_asset_files(asset.file_key).original
+    path = require_original(asset)
     return build_file_response(
         request, path, mime=asset.mime, etag=asset_id.hex, download_name=asset.file_name
     )

@@ -21,9 +21,9 @@ def write_previews(image: Image.Image, *, preview_path: Path, thumbnail_path: Pa
     return "#" + bytes(round(channel) for channel in ImageStat.Stat(thumbnail).mean).hex()
 
 
-def write_jpeg(image: Image.Image, path: Path) -> None:
+def write_jpeg(image: Image.Image, path: Path, quality: int = JPEG_QUALITY) -> None:
     """Replace `path` atomically, so a repeated job never exposes a partial file."""
     temporary_path = path.with_name(f"{uuid4().hex}.tmp")
-    image.save(temporary_path, "JPEG", quality=JPEG_QUALITY)
+    image.save(temporary_path, "JPEG", quality=quality)
     sync_to_disk(temporary_path)
     temporary_path.replace(path)

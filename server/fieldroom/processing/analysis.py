@@ -15,7 +15,8 @@ from fieldroom.media.images import decode_photo
 from fieldroom.media.metadata import EmbeddedMetadata, read_embedded_metadata
 from fieldroom.media.pdf import render_first_page
 from fieldroom.media.previews import PREVIEW_LONG_EDGE, write_previews
-from fieldroom.media.videos import decode_first_frame, probe_video
+from fieldroom.media.video_index import load_video_info
+from fieldroom.media.videos import decode_first_frame
 
 logger = structlog.get_logger()
 
@@ -35,6 +36,7 @@ class ContentProperties:
 @dataclass(frozen=True)
 class Analysis:
     sha256: str
+    size_bytes: int
     mime: str
     embedded: EmbeddedMetadata
     # None when the content cannot be decoded.
@@ -52,7 +54,7 @@ def analyse_asset(asset: Asset) -> Analysis:
     except UnreadableMediaError as error:
         logger.warning("asset_unreadable", asset_id=asset.id, reason=str(error))
         content = None
-    return Analysis(sha256, mime, embedded, content)
+    return Analysis(sha256, files.original.stat().st_size, mime, embedded, content)
 
 
 def decode_content(files: AssetFiles, mime: str, embedded: EmbeddedMetadata) -> ContentProperties:
@@ -68,7 +70,7 @@ def decode_content(files: AssetFiles, mime: str, embedded: EmbeddedMetadata) -> 
         )
         return ContentProperties(store_previews(photo.image), photo.width, photo.height)
     if kind is AssetKind.VIDEO:
-        video = probe_video(files.original)
+        video = load_video_info(files)
         color = store_previews(decode_first_frame(files.original, video, PREVIEW_LONG_EDGE))
         return ContentProperties(
             color, video.width, video.height, video.duration_ms, video.fps, video.frame_count

@@ -1,65 +1,121 @@
-from dataclasses import asdict
+import asyncio
 from datetime import timedelta
+from functools import partial
 from uuid import UUID
 
-from sqlalchemy import update
+from sqlalchemy import delete, exists, update
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldroom.assets.kinds import KINDS_BY_MIME
-from fieldroom.assets.models import Asset, LocationSource, ProcessingState, UploadState
+from fieldroom.assets.models import Asset, AssetKind, ProcessingState, UploadState
 from fieldroom.assets.service import publish_asset_update
 from fieldroom.core.clock import get_utc_now
 from fieldroom.core.database import open_transaction
 from fieldroom.core.jobs import Queue, define_job, define_periodic_job
-from fieldroom.processing.analysis import Analysis, analyse_asset
+from fieldroom.core.storage import locate_asset_files
+from fieldroom.processing.analysis import analyse_asset
+from fieldroom.processing.encoding import encode_clip, encode_renditions
+from fieldroom.processing.leases import StepFailedError, lock_copies, run_step
+from fieldroom.processing.models import MediaJob, ProcessingFailure, ProcessingStep
+from fieldroom.processing.results import apply_analysis, update_derived_assets
 
 STALLED_PROCESSING_AGE = timedelta(minutes=2)
 
 
-@define_job(Queue.THUMBNAILS)
-async def process_asset(asset_id: UUID) -> None:
+def is_unrendered_clip(asset: Asset) -> bool:
+    return asset.kind is AssetKind.CLIP and not locate_asset_files(asset.file_key).original.exists()
+
+
+def enqueue_processing(db: AsyncSession, asset: Asset) -> None:
+    """Queue the first unfinished step of a pending `asset`. Each step queues the next."""
+    job = render_clip if is_unrendered_clip(asset) else process_asset
+    job.enqueue_after_commit(db, asset.id)
+
+
+async def enqueue_transcode(db: AsyncSession, file_key: UUID) -> None:
+    statement = insert(MediaJob).values(file_key=file_key, step=ProcessingStep.TRANSCODE)
+    await db.execute(statement.on_conflict_do_nothing())
+    transcode_video.enqueue_after_commit(db, file_key)
+
+
+async def find_pending_asset(asset_id: UUID) -> Asset | None:
     async with open_transaction() as db:
         asset = await db.get(Asset, asset_id)
-    if asset is None or asset.processing_state is not ProcessingState.PENDING:
-        return
-    analysis = analyse_asset(asset)
+    return asset if asset and asset.processing_state is ProcessingState.PENDING else None
+
+
+@define_job(Queue.CLIPS)
+async def render_clip(asset_id: UUID) -> None:
+    clip = await find_pending_asset(asset_id)
+    if clip is not None and is_unrendered_clip(clip):
+        await run_step(clip.file_key, ProcessingStep.CLIP, partial(store_clip, clip))
+
+
+async def store_clip(clip: Asset, job: MediaJob) -> None:
+    await encode_clip(clip, job)
     async with open_transaction() as db:
-        # The member may have edited the asset during the analysis.
-        asset = await db.get_one(Asset, asset_id, with_for_update={"of": Asset})
-        apply_analysis(asset, analysis)
-        publish_asset_update(db, asset)
+        await db.delete(job)
+        process_asset.enqueue_after_commit(db, clip.id)
 
 
-def apply_analysis(asset: Asset, analysis: Analysis) -> None:
-    asset.sha256 = analysis.sha256
-    if analysis.mime != asset.mime:
-        asset.mime = analysis.mime
-        asset.kind = KINDS_BY_MIME[analysis.mime]
-    if asset.is_capture_time_estimated and analysis.embedded.captured_at:
-        asset.captured_at = analysis.embedded.captured_at
-        asset.is_capture_time_estimated = False
-    if asset.location_source is LocationSource.EMBEDDED and analysis.embedded.location:
-        asset.lat, asset.lng = analysis.embedded.location
+@define_job(Queue.THUMBNAILS)
+async def process_asset(asset_id: UUID) -> None:
+    if asset := await find_pending_asset(asset_id):
+        await run_step(asset.file_key, ProcessingStep.ANALYSIS, partial(store_analysis, asset))
+
+
+async def store_analysis(asset: Asset, job: MediaJob) -> None:
+    analysis = await asyncio.to_thread(analyse_asset, asset)
+    async with open_transaction() as db:
+        # Members may have edited or copied the asset during the analysis.
+        for copy in await lock_copies(db, asset.file_key):
+            if copy.processing_state is ProcessingState.PENDING:
+                apply_analysis(copy, analysis)
+                await update_derived_assets(db, copy)
+                publish_asset_update(db, copy)
+        if analysis.content is not None:
+            await db.delete(job)
+            if analysis.content.frame_count is not None:
+                await enqueue_transcode(db, asset.file_key)
     if analysis.content is None:
-        asset.processing_state = ProcessingState.FAILED
-        return
-    for column_name, value in asdict(analysis.content).items():
-        setattr(asset, column_name, value)
-    asset.has_preview = analysis.content.placeholder_color is not None
-    asset.processing_state = ProcessingState.DONE
+        raise StepFailedError(ProcessingFailure.UNREADABLE)
+
+
+@define_job(Queue.TRANSCODES)
+async def transcode_video(file_key: UUID) -> None:
+    await run_step(file_key, ProcessingStep.TRANSCODE, encode_renditions)
 
 
 @define_periodic_job(timedelta(seconds=30))
 async def requeue_stalled_processing() -> None:
+    now = get_utc_now()
     async with open_transaction() as db:
-        asset_ids = await db.scalars(
+        assets = await db.scalars(
             update(Asset)
             .where(
                 Asset.upload_state == UploadState.DONE,
                 Asset.processing_state == ProcessingState.PENDING,
-                Asset.updated_at < get_utc_now() - STALLED_PROCESSING_AGE,
+                Asset.updated_at < now - STALLED_PROCESSING_AGE,
             )
-            .values(updated_at=get_utc_now())
-            .returning(Asset.id)
+            .values(updated_at=now)
+            .returning(Asset)
         )
-        for asset_id in asset_ids:
-            process_asset.enqueue_after_commit(db, asset_id)
+        for asset in assets:
+            enqueue_processing(db, asset)
+        file_keys = await db.scalars(
+            update(MediaJob)
+            .filter_by(step=ProcessingStep.TRANSCODE, state=ProcessingState.PENDING)
+            .where(MediaJob.updated_at < now - STALLED_PROCESSING_AGE)
+            .values(updated_at=now)
+            .returning(MediaJob.file_key)
+        )
+        for file_key in file_keys:
+            transcode_video.enqueue_after_commit(db, file_key)
+
+
+@define_periodic_job(timedelta(hours=1))
+async def delete_jobs_of_purged_files() -> None:
+    async with open_transaction() as db:
+        await db.execute(
+            delete(MediaJob).where(~exists().where(Asset.file_key == MediaJob.file_key))
+        )

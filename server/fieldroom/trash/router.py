@@ -3,12 +3,13 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from fieldroom.assets.models import Asset
-from fieldroom.assets.schemas import AssetRead
 from fieldroom.core.database import Database
 from fieldroom.core.pagination import Page, Paging, fetch_page
 from fieldroom.folders.models import Folder
 from fieldroom.folders.schemas import FolderRead
 from fieldroom.organisations.dependencies import CurrentMember
+from fieldroom.playback.schemas import AssetDetail
+from fieldroom.playback.service import build_asset_detail
 from fieldroom.trash import service
 from fieldroom.trash.schemas import AssetRestore, TrashedAsset, TrashedFolder
 
@@ -23,9 +24,9 @@ async def delete_asset(db: Database, member: CurrentMember, asset_id: UUID) -> N
 @router.post("/assets/{asset_id}/restore")
 async def restore_asset(
     db: Database, member: CurrentMember, asset_id: UUID, body: AssetRestore | None = None
-) -> AssetRead:
+) -> AssetDetail:
     folder_id = body.folder_id if body else None
-    return AssetRead.model_validate(await service.restore_asset(db, member, asset_id, folder_id))
+    return build_asset_detail(member, await service.restore_asset(db, member, asset_id, folder_id))
 
 
 @router.delete("/folders/{folder_id}", status_code=204)

@@ -83,3 +83,13 @@ async def test_pdf_thumbnail_is_its_first_page(process_file, fetch_thumbnail):
     asset = await process_file(encode_image(image_format="PDF"), mime="application/pdf")
 
     assert read_top_left_color(await fetch_thumbnail(asset)) == approximate_color(RED)
+
+
+async def test_rotated_heic_converts_to_an_upright_full_size_jpeg(field, process_file):
+    stored = draw_marked_image((3000, 200)).transpose(STORED_TRANSPOSITIONS[6])
+    asset = await process_file(encode_image(stored, "HEIF", exif=build_exif(orientation=6)))
+
+    jpeg = (await field.get(f"/assets/{asset['id']}/jpeg")).content
+
+    assert Image.open(io.BytesIO(jpeg), formats=["JPEG"]).size == (3000, 200)
+    assert read_top_left_color(jpeg) == approximate_color(RED)

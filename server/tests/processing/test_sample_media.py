@@ -9,11 +9,13 @@ from pathlib import Path
 import pytest
 from PIL import Image
 
+from tests.support.videos import probe_stream
+
 IMPORTER_ZONE = "Asia/Seoul"
 IMPORTER_UTC_OFFSET = "+09:00"
 
 
-def load_samples():
+def load_samples(kind=None):
     if "SAMPLE_MEDIA_DIRECTORY" not in os.environ:
         return []
     directory = Path(os.environ["SAMPLE_MEDIA_DIRECTORY"])
@@ -21,6 +23,7 @@ def load_samples():
     return [
         pytest.param(directory / entry["file"], entry["expected"], id=entry["file"])
         for entry in entries
+        if kind in (None, entry["expected"]["kind"])
     ]
 
 
@@ -45,3 +48,26 @@ async def test_sample_matches_its_manifest(process_file, fetch_thumbnail, path, 
         thumbnail = Image.open(io.BytesIO(await fetch_thumbnail(asset)))
         expected_ratio = expected["width"] / expected["height"]
         assert thumbnail.width / thumbnail.height == pytest.approx(expected_ratio, rel=0.02)
+
+
+@pytest.mark.parametrize(("path", "expected"), load_samples("video"))
+async def test_sample_renditions_are_upright_and_complete(transcode_video, path, expected):
+    streams = [probe_stream(rendition) for rendition in await transcode_video(path)]
+
+    assert streams
+    for stream in streams:
+        expected_ratio = expected["width"] / expected["height"]
+        assert stream["width"] / stream["height"] == pytest.approx(expected_ratio, rel=0.02)
+        assert (stream["codec_name"], stream["pix_fmt"]) == ("h264", "yuv420p")
+        assert len(stream["timestamps"]) == expected["frame_count"]
+
+
+@pytest.mark.parametrize(("path", "expected"), load_samples("video"))
+async def test_sample_clip_has_the_marked_frame_count(upload_video, cut_clip, path, expected):
+    in_frame = expected["frame_count"] // 2
+
+    clip = await cut_clip(await upload_video(path), inFrame=in_frame, outFrame=in_frame + 7)
+
+    stream = probe_stream(clip)
+    assert len(stream["timestamps"]) == 7
+    assert (stream["width"], stream["height"]) == (expected["width"], expected["height"])
