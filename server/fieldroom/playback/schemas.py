@@ -1,8 +1,13 @@
+from pydantic import ConfigDict
+
 from fieldroom.assets.schemas import AssetRead
 from fieldroom.core.schemas import ApiModel
 
 
 class AssetDetail(AssetRead):
+    # An optional field lets clients show a list item until its detail arrives.
+    model_config = ConfigDict(json_schema_serialization_defaults_required=False)
+
     # Null until the first segment of every rendition exists.
     playback_url: str | None = None
 
