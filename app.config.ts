@@ -47,6 +47,8 @@ const config: ExpoConfig = {
         dark: { image: './assets/splash-dark.png', backgroundColor: DARK_BACKGROUND },
       },
     ],
+    ['@config-plugins/react-native-webrtc', { cameraPermission, microphonePermission }],
+    ['expo-audio', { microphonePermission, enableBackgroundPlayback: false }],
     ['expo-camera', { cameraPermission, microphonePermission, barcodeScannerEnabled: false }],
     ['expo-image-picker', { photosPermission, cameraPermission, microphonePermission }],
     [

@@ -18,7 +18,7 @@ function defineProject(platform, testMatch) {
     preset: `jest-expo/${platform}`,
     testMatch,
     testPathIgnorePatterns: [platform === 'ios' ? '.android.test' : '.ios.test'],
-    roots: ['app', 'components', 'features', 'lib', 'testing'].map(
+    roots: ['app', 'canvas', 'components', 'features', 'lib', 'testing'].map(
       (directory) => `<rootDir>/${directory}`,
     ),
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1', '^axios$': require.resolve('axios') },

@@ -4,9 +4,9 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { confirmDiscard } from './ConfirmDialog';
 
 /** Asks before the user leaves a screen with unsaved work, by button, gesture or back key. */
-export function useDiscardGuard(hasUnsavedChanges: boolean): void {
+export function useDiscardGuard(hasUnsavedChanges: boolean, confirmLeaving = confirmDiscard): void {
   const navigation = useNavigation();
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    if (await confirmDiscard()) navigation.dispatch(data.action);
+    if (await confirmLeaving()) navigation.dispatch(data.action);
   });
 }

@@ -12,7 +12,8 @@ export function getChromiumOptions(): LaunchOptions {
     executablePath,
     args: [
       '--use-fake-device-for-media-stream',
-      '--allow-loopback-in-peer-connection',
+      // No interface is enumerated, so the only candidate is the loopback address that MediaMTX sees.
+      '--webrtc-ip-handling-policy=default_public_interface_only',
       '--autoplay-policy=no-user-gesture-required',
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
     ],

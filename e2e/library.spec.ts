@@ -37,8 +37,9 @@ test('acceptance 3: New folder at depth 5 is blocked with the depth limit', asyn
 }) => {
   const field = await connectApi('field');
   let parentId = bin.id;
-  for (const depth of [1, 2, 3, 4, 5])
+  for (const depth of [1, 2, 3, 4, 5]) {
     parentId = await addFolder(field, `Level ${depth}`, { parentId });
+  }
   const page = await openApp('field', `/folders/${parentId}`);
 
   await pressButton(page, 'More');

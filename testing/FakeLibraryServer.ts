@@ -126,8 +126,9 @@ export class FakeLibraryServer extends FakeServer {
     if (computeSha256(chunk) !== sha256) return refuse(422, 'checksum_mismatch');
     const file = Buffer.concat([stored, chunk]);
     this.files.set(asset.id, file);
-    if (file.length === asset.sizeBytes)
+    if (file.length === asset.sizeBytes) {
       Object.assign(asset, { uploadState: 'done', sha256: computeSha256(file) });
+    }
     return this.respondWithProgress(asset);
   }
 }

@@ -45,7 +45,8 @@ export function findServer(url: string) {
 }
 
 axios.defaults.adapter = async (config) => {
-  const body = config.data ? JSON.parse(config.data) : undefined;
+  const isJson = config.data && config.headers.getContentType() === 'application/json';
+  const body = isJson ? JSON.parse(config.data) : (config.data ?? undefined);
   const result = await findServer(config.url).receiveRequest(
     config.method,
     config.url,
@@ -53,8 +54,9 @@ axios.defaults.adapter = async (config) => {
     body,
   );
   const response = { status: result.status, data: result.body, headers: {}, config };
-  if (result.status >= 300)
+  if (result.status >= 300) {
     throw new AxiosError('Refused', AxiosError.ERR_BAD_RESPONSE, config, null, response);
+  }
   return response;
 };
 

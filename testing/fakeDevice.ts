@@ -3,6 +3,7 @@ import type { Device } from '@/lib/device';
 import { FakeFiles } from './FakeFiles';
 import { createFakeMap } from './fakeMap';
 import { findServer } from './FakeServer';
+import { createFakeWebRtc } from './fakeWebRtc';
 import { openMemorySqlite } from './sqlite';
 
 export function createFakeSecureStore() {
@@ -71,12 +72,16 @@ export function createFakeDevice() {
       readOriginal: jest.fn(),
       saveFile: jest.fn(),
     },
+    keepScreenAwake: () => () => {},
     location: createFakeLocation(),
     map: createFakeMap(),
     network: createFakeNetwork(),
     openSqlite: () => sqlite,
+    Pager: ({ children }) => children,
     secureStore: createFakeSecureStore(),
     sharing: { shareFile: jest.fn(), openFile: jest.fn() },
     thumbnails: { createPhotoThumbnail: createThumbnail, createVideoThumbnail: createThumbnail },
+    webRtc: createFakeWebRtc(),
+    WebView: () => null,
   } satisfies Device;
 }

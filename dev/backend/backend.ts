@@ -5,6 +5,7 @@ import path from 'node:path';
 import { OIDC_CLIENT, startIdentityProvider } from '../identity/provider';
 import { APP_REDIRECT_URI } from '../identity/signIn';
 import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl, REDIS_URL } from './database';
+import { buildMediaServerSettings, HAS_MEDIA_SERVER, startMediaServer } from './mediaServer';
 import type { Ports } from './ports';
 import { checkPrerequisites } from './prerequisites';
 import {
@@ -80,12 +81,16 @@ function buildEnvironment({ instance, ports, host = LOOPBACK }: BackendOptions):
   };
 }
 
-/** Starts the API, the worker and the identity provider on a migrated database. */
+/** Starts the API, the worker, MediaMTX and the identity provider on a migrated database. */
 export async function startBackend(options: BackendOptions): Promise<Backend> {
   const { instance, ports, host = LOOPBACK } = options;
   const listenHost = host === LOOPBACK ? LOOPBACK : '0.0.0.0';
   const apiUrl = `http://${host}:${ports.api}`;
-  const environment = buildEnvironment(options);
+  const password = randomBytes(16).toString('hex');
+  const environment = {
+    ...buildEnvironment(options),
+    ...buildMediaServerSettings(ports, password),
+  };
   const processOptions = { cwd: SERVER_DIRECTORY, env: environment };
 
   async function runCli(...cliArguments: string[]): Promise<string> {
@@ -98,7 +103,10 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
 
   await checkPrerequisites();
   const hasNewDatabase = await createDatabaseIfMissing(instance.name);
-  await runCli('migrate');
+  await Promise.all([
+    runCli('migrate'),
+    runCommand('npm', ['run', 'build:canvas'], { cwd: ROOT_DIRECTORY }),
+  ]);
   const identityProvider = await startIdentityProvider({
     issuer: `http://${host}:${ports.identity}`,
     listenHost,
@@ -106,6 +114,8 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
   });
   const api = startCli('api', 'serve', `--host=${listenHost}`, `--port=${ports.api}`);
   const services = [api, startCli('worker', 'worker')];
+  if (HAS_MEDIA_SERVER) services.push(startMediaServer({ ports, password, host, listenHost }));
+  else console.log('mediamtx is not on PATH, so live video is off. Everything else works.');
   await waitUntil('the API is healthy', async () => (await fetch(`${apiUrl}/health`)).ok);
 
   async function stop(): Promise<void> {

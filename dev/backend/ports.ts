@@ -1,6 +1,15 @@
 import getPort from 'get-port';
 
-const DEFAULT_PORTS = { api: 8000, identity: 8001, metro: 8081, preview: 8082 };
+const DEFAULT_PORTS = {
+  api: 8000,
+  identity: 8001,
+  mediaControl: 8002,
+  rtsp: 8003,
+  webRtcSignalling: 8004,
+  webRtcMedia: 8005,
+  metro: 8081,
+  preview: 8082,
+};
 
 export type Ports = typeof DEFAULT_PORTS;
 

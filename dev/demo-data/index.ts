@@ -1,6 +1,7 @@
 import type { Backend } from '../backend/backend';
 import { loadChat } from './chat';
 import { loadLibrary } from './library';
+import { loadSessions } from './sessions';
 import { loadTags } from './tags';
 import { loadTeam } from './team';
 
@@ -9,5 +10,6 @@ export async function loadDemoData(backend: Backend): Promise<void> {
   const team = await loadTeam(backend);
   const library = await loadLibrary(team);
   await loadTags(team, library);
+  await loadSessions(team, library);
   await loadChat(team, library);
 }

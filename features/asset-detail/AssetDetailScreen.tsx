@@ -19,6 +19,7 @@ import {
 import { spacing } from '@/constants/theme';
 import { AssetPlaceholderScreen, useAssetActions, useRouteAsset } from '@/features/assets';
 import { getFolderIcon, useFolderTree } from '@/features/folders';
+import { ShareToSessionButton } from '@/features/sessions';
 import { TagSection } from '@/features/tags';
 import { UploadBanner } from '@/features/uploads';
 import { useWorkspace } from '@/features/workspace';
@@ -84,6 +85,7 @@ function AssetDetail({ asset }: { asset: LibraryAsset }): ReactNode {
                 onPress={openDocument}
               />
             )}
+            <ShareToSessionButton asset={asset} />
             {actions.buttons}
           </View>
           <UploadBanner asset={asset} />

@@ -12,17 +12,24 @@ import { AssetPickerSheet } from './AssetPickerSheet';
 
 interface SharedAssetPickerProps {
   title: string;
+  /** A private or local asset that is already chosen, which leaves only the folder to pick. */
+  assetToCopy?: LibraryAsset;
   /** The asset's copy or upload may still be in the outbox. */
   onPick(assetId: string): void;
   onClose(): void;
 }
 
 /** Picks an asset that the team may see. A private or local one is first copied to a shared folder. */
-export function SharedAssetPicker({ title, onPick, onClose }: SharedAssetPickerProps): ReactNode {
+export function SharedAssetPicker({
+  title,
+  assetToCopy,
+  onPick,
+  onClose,
+}: SharedAssetPickerProps): ReactNode {
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const { tree } = useFolderTree();
-  const [unsharedAsset, setUnsharedAsset] = useState<LibraryAsset | null>(null);
+  const [unsharedAsset, setUnsharedAsset] = useState(assetToCopy);
 
   function pickAsset(asset: LibraryAsset): void {
     if (tree.findFolder(asset.folderId)?.visibility === 'shared') onPick(asset.id);
@@ -42,7 +49,7 @@ export function SharedAssetPicker({ title, onPick, onClose }: SharedAssetPickerP
       title={t('assetSharing.copyTitle')}
       isDisabled={(folder) => folder.visibility !== 'shared'}
       onPick={(folder) => pickCopy(unsharedAsset, folder).catch(showErrorToast)}
-      onClose={() => setUnsharedAsset(null)}
+      onClose={assetToCopy ? onClose : () => setUnsharedAsset(undefined)}
     >
       <Banner
         icon="lock-closed-outline"

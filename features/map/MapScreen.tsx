@@ -20,8 +20,9 @@ export function MapScreen(): ReactNode {
 
   // The first region fits the content, so the map waits for it once and then stays mounted.
   const [hasSettled, setHasSettled] = useState(false);
-  if (!hasSettled && !isLoading && (recentAssets.isLoaded || error || isPaused))
+  if (!hasSettled && !isLoading && (recentAssets.isLoaded || error || isPaused)) {
     setHasSettled(true);
+  }
 
   if (!isAvailable) return <MapFallbackList members={members} assetList={recentAssets} />;
   if (hasSettled) return <LiveMap members={members} recentAssets={recentAssets} />;

@@ -18,10 +18,11 @@ export function RecentSearches({ onSelect }: { onSelect(text: string): void }): 
   const { t } = useTranslation();
   const { preferences } = useWorkspace();
   const { recentSearches } = usePreferences();
-  if (recentSearches.length === 0)
+  if (recentSearches.length === 0) {
     return (
       <EmptyState icon="search" title={t('search.introTitle')} message={t('search.introMessage')} />
     );
+  }
   return (
     <ScreenContent>
       <Section

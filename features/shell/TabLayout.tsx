@@ -14,6 +14,12 @@ export function TabLayout(): ReactNode {
   const tabs: Tab[] = [
     { route: 'index', label: t('library.title'), icon: 'albums-outline', activeIcon: 'albums' },
     {
+      route: 'sessions',
+      label: t('sessions.title'),
+      icon: 'videocam-outline',
+      activeIcon: 'videocam',
+    },
+    {
       route: 'chat',
       label: t('chat.title'),
       icon: 'chatbubble-ellipses-outline',

@@ -10,6 +10,7 @@ import { useOrganisationSync } from '@/features/auth';
 import { MessageBanner } from '@/features/chat';
 import { FolderTreeProvider } from '@/features/folders';
 import { useSharedLocationPings } from '@/features/location-sharing';
+import { useSessionNotices } from '@/features/sessions';
 import { useFailureToasts } from '@/features/uploads';
 import {
   useActiveServer,
@@ -24,6 +25,7 @@ import { findIdentity } from '@/lib/workspace/identity';
 function WorkspaceEffects(): ReactNode {
   useOrganisationSync();
   useFailureToasts();
+  useSessionNotices();
   useSharedLocationPings();
   // Keeps the attributes and the members' names cached for offline use.
   useAttributes();

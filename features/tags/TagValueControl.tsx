@@ -24,8 +24,9 @@ interface TagValueControlProps {
 /** The input that suits the attribute's type. */
 export function TagValueControl(props: TagValueControlProps): ReactNode {
   const { attribute, value, onChange } = props;
-  if (attribute.type === 'date')
+  if (attribute.type === 'date') {
     return <DayField label={attribute.name} value={value ?? null} onChange={onChange} />;
+  }
   if (attribute.type !== 'choice') return <TypedValueForm {...props} />;
   return (
     <ChipGroup>

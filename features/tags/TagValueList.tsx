@@ -28,7 +28,7 @@ export function TagValueList({ tagSets, onChange }: TagValueListProps): ReactNod
   }
 
   if (!query.data) return <QueryPlaceholder query={query} />;
-  if (query.data.items.length === 0)
+  if (query.data.items.length === 0) {
     return (
       <ListRow
         icon="pricetags-outline"
@@ -36,6 +36,7 @@ export function TagValueList({ tagSets, onChange }: TagValueListProps): ReactNod
         subtitle={t('tags.noAttributesHint')}
       />
     );
+  }
   return (
     <View>
       {query.data.items.map((attribute) => {

@@ -76,8 +76,9 @@ export function buildFilterQuery(
 
 function compareTagValues(attribute: AttributeRead, a: string, b: string): number {
   if (attribute.type === 'number') return Number(a) - Number(b);
-  if (attribute.type === 'choice')
+  if (attribute.type === 'choice') {
     return attribute.choices.indexOf(a) - attribute.choices.indexOf(b);
+  }
   return collator.compare(a, b);
 }
 
@@ -93,8 +94,9 @@ function buildComparator(
     if (!attribute) return direction * (Date.parse(a.capturedAt) - Date.parse(b.capturedAt));
     const [valueA, valueB] = [a.tags[sortKey], b.tags[sortKey]];
     // Untagged assets come last in both directions.
-    if (valueA === undefined || valueB === undefined)
+    if (valueA === undefined || valueB === undefined) {
       return Number(valueA === undefined) - Number(valueB === undefined);
+    }
     return direction * compareTagValues(attribute, valueA, valueB);
   };
 }

@@ -19,8 +19,9 @@ export function tagAssets(
   return userData.runTransaction((transaction) => {
     for (const { id, title, storage, tags } of assets) {
       transaction.updateRow('assets', id, { tags: withTag(tags, attributeId, value) });
-      if (storage === 'server')
+      if (storage === 'server') {
         enqueueOperation(transaction, { type: 'tag.set', assetId: id, title, attributeId, value });
+      }
     }
   });
 }

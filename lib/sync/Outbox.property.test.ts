@@ -48,8 +48,9 @@ it('stores each capture once and byte-identical, whatever the faults and restart
 
     expect(phone.outboxEntries).toEqual([]);
     expect(phone.server.assets.size).toBe(captures.size);
-    for (const [assetId, bytes] of captures)
+    for (const [assetId, bytes] of captures) {
       expect(phone.server.files.get(assetId).equals(bytes)).toBe(true);
+    }
     phone.workspace.stop();
   });
 

@@ -10,6 +10,9 @@ export const LIBRARY_QUERIES: QueryName[] = [
   'listFolderTree',
   'listMapAssets',
   'listMapClusters',
+  'listRecordings',
+  'listSessions',
+  'listSharedItems',
   'listTrashedAssets',
   'listTrashedFolders',
   'searchAssets',
@@ -22,6 +25,8 @@ export const ATTRIBUTE_QUERIES: QueryName[] = [
 ];
 
 export const CHANNEL_QUERIES: QueryName[] = ['getChannel', 'listChannels'];
+
+const SESSION_QUERIES: QueryName[] = ['getSession', 'listSessions'];
 
 /** The queries that each socket event makes stale. */
 export const QUERIES_BY_EVENT: Partial<Record<ServerEvent['type'], QueryName[]>> = {
@@ -39,4 +44,7 @@ export const QUERIES_BY_EVENT: Partial<Record<ServerEvent['type'], QueryName[]>>
     ...CHANNEL_QUERIES,
     ...LIBRARY_QUERIES,
   ],
+  'room.presence': SESSION_QUERIES,
+  'session.updated': [...SESSION_QUERIES, 'listRecordings', 'listSharedItems'],
+  'stream.state': ['getStream', 'listSessions', 'listStreams'],
 };

@@ -2,6 +2,7 @@ import assets from './assets.json';
 import assetSharing from './assetSharing.json';
 import attributes from './attributes.json';
 import auth from './auth.json';
+import canvas from './canvas.json';
 import capture from './capture.json';
 import chat from './chat.json';
 import common from './common.json';
@@ -13,9 +14,12 @@ import map from './map.json';
 import operations from './operations.json';
 import plan from './plan.json';
 import profile from './profile.json';
+import room from './room.json';
 import search from './search.json';
 import servers from './servers.json';
+import sessions from './sessions.json';
 import storage from './storage.json';
+import streaming from './streaming.json';
 import tags from './tags.json';
 import trash from './trash.json';
 import uploads from './uploads.json';
@@ -25,6 +29,7 @@ export const en = {
   assetSharing,
   attributes,
   auth,
+  canvas,
   capture,
   chat,
   common,
@@ -36,9 +41,12 @@ export const en = {
   operations,
   plan,
   profile,
+  room,
   search,
   servers,
+  sessions,
   storage,
+  streaming,
   tags,
   trash,
   uploads,

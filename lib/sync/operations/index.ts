@@ -3,6 +3,7 @@ import { assetHandlers, type AssetOperation } from './assets';
 import { folderHandlers, type FolderOperation } from './folders';
 import { locationHandlers, type LocationOperation } from './locations';
 import { messageHandlers, type MessageOperation } from './messages';
+import { sessionHandlers, type SessionOperation } from './sessions';
 import { tagHandlers, type TagOperation } from './tags';
 import { uploadHandlers, type UploadOperation } from './uploads';
 
@@ -12,6 +13,7 @@ export type Operation =
   | FolderOperation
   | LocationOperation
   | MessageOperation
+  | SessionOperation
   | TagOperation
   | UploadOperation;
 
@@ -20,6 +22,7 @@ const handlers: OperationHandlers<Operation> = {
   ...folderHandlers,
   ...locationHandlers,
   ...messageHandlers,
+  ...sessionHandlers,
   ...tagHandlers,
   ...uploadHandlers,
 };

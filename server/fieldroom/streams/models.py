@@ -22,6 +22,7 @@ class Stream(OwnedRow):
     __tablename__ = "streams"
 
     session_id: Mapped[UUID | None] = mapped_column(ForeignKey(Session.id), index=True)
+    has_audio: Mapped[bool]
     has_video: Mapped[bool]
     with_location: Mapped[bool]
     state: Mapped[StreamState] = mapped_column(default=StreamState.STARTING)

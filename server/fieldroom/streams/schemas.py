@@ -1,6 +1,8 @@
 from datetime import datetime
-from typing import Literal
+from typing import Literal, Self
 from uuid import UUID
+
+from pydantic import model_validator
 
 from fieldroom.core.events import ClientEvent, ServerEvent
 from fieldroom.core.schemas import ApiModel
@@ -11,8 +13,15 @@ class StreamCreate(ApiModel):
     id: UUID
     session_id: UUID | None = None
     with_location: bool = False
+    has_audio: bool = True
     has_video: bool = True
     is_muted: bool = False
+
+    @model_validator(mode="after")
+    def require_track(self) -> Self:
+        if not (self.has_audio or self.has_video):
+            raise ValueError("hasAudio or hasVideo must be true")
+        return self
 
 
 class StreamUpdate(ApiModel):
@@ -30,6 +39,7 @@ class StreamSummary(ApiModel):
     user_name: str
     state: StreamState
     with_location: bool
+    has_audio: bool
     has_video: bool
     is_muted: bool
     is_paused: bool

@@ -48,7 +48,9 @@ async def transcode_while_watched(stream_id: UUID) -> None:
     directory = locate_hls_directory(stream_id)
     directory.mkdir(parents=True, exist_ok=True)
     rtsp_url = build_rtsp_url(stream.media_path)
-    command = build_live_hls_command(rtsp_url, directory, has_video=stream.has_video)
+    command = build_live_hls_command(
+        rtsp_url, directory, has_audio=stream.has_audio, has_video=stream.has_video
+    )
     supervisor = asyncio.create_task(supervise_ffmpeg(stream_id, command))
     try:
         while not supervisor.done() and await find_watched_stream(stream_id):

@@ -93,7 +93,8 @@ async def publish_media(stream, color="red"):
     process = await asyncio.create_subprocess_exec(
         *["ffmpeg", "-v", "error", "-nostdin", "-re", "-f", "lavfi", "-i", "sine"],
         *(video_arguments if stream["hasVideo"] else []),
-        *["-c:a", "libopus", "-f", "rtsp", "-rtsp_transport", "tcp"],
+        *(["-c:a", "libopus"] if stream["hasAudio"] else ["-an"]),
+        *["-f", "rtsp", "-rtsp_transport", "tcp"],
         mediamtx.build_rtsp_url(media_path),
     )
 

@@ -167,6 +167,7 @@ def upgrade() -> None:
         sa.Column("owner_id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("session_id", sa.Uuid(), nullable=True),
+        sa.Column("has_audio", sa.Boolean(), nullable=False),
         sa.Column("has_video", sa.Boolean(), nullable=False),
         sa.Column("with_location", sa.Boolean(), nullable=False),
         sa.Column(

@@ -1,0 +1,1 @@
+export { GoLiveScreen as default } from '@/features/streaming';

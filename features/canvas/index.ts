@@ -1,0 +1,2 @@
+export type { ImageRequest } from './CanvasBoard';
+export { CanvasView } from './CanvasView';

@@ -1,0 +1,7 @@
+export { describeStart, formatRelativeTime } from './labels';
+export { openSession } from './navigation';
+export { SessionFormSheet } from './SessionFormSheet';
+export { SessionsScreen } from './SessionsScreen';
+export { shareIntoSession } from './shareIntoSession';
+export { ShareToSessionButton } from './ShareToSessionButton';
+export { useSessionNotices } from './useSessionNotices';
