@@ -55,6 +55,9 @@ class Hub:
                         # redis-py resubscribes by itself, and events in between are lost.
                         self._close_connections()
                         self.subscribed.set()
+                    case None:
+                        # A connection that was dropped silently fails only when written to.
+                        await subscription.ping()
 
     def _deliver_envelope(self, envelope: Envelope) -> None:
         connections = self.connections_by_org[envelope.audience.org_id]

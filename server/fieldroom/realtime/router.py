@@ -19,6 +19,7 @@ from fieldroom.realtime.hub import hub
 from fieldroom.realtime.schemas import Authenticate, CloseCode, FrameError, Ready
 
 HANDSHAKE_TIMEOUT_SECONDS = 10
+CLOSE_TIMEOUT_SECONDS = 10
 
 # Returns the connection and the time at which its token expires.
 Authenticator = Callable[[WebSocket], Awaitable[tuple[Connection, datetime]]]
@@ -37,7 +38,10 @@ async def serve_connection(
 ) -> None:
     await websocket.accept()
     with suppress(WebSocketDisconnect):
-        await websocket.close(await run_connection(websocket, authenticate, dispatch))
+        close_code = await run_connection(websocket, authenticate, dispatch)
+        # The close frame cannot be written to a client that has stopped reading.
+        with suppress(TimeoutError):
+            await asyncio.wait_for(websocket.close(close_code), CLOSE_TIMEOUT_SECONDS)
 
 
 async def run_connection(

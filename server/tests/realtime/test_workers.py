@@ -1,0 +1,108 @@
+import asyncio
+from itertools import cycle
+
+import pytest
+
+from fieldroom.realtime.schemas import CloseCode
+from tests.support.chat import create_channel, post_message
+from tests.support.clients import generate_id
+from tests.support.cluster import connect_to_worker, run_cluster
+
+CONNECTIONS_PER_CLIENT = 4
+MESSAGES_PER_CONNECTION = 5
+
+
+@pytest.fixture(scope="module")
+async def cluster(tmp_path_factory):
+    async with run_cluster(tmp_path_factory.mktemp("redis"), worker_count=2) as running_cluster:
+        yield running_cluster
+
+
+class ChatParticipant:
+    """Follows the client protocol: repeat unconfirmed sends, and catch up after each `ready`."""
+
+    def __init__(self, client, channel_id):
+        self.client = client
+        self.channel_id = channel_id
+        self.sent_ids = []
+        self.ids_by_sequence = {}
+
+    def add_message(self, message):
+        assert self.ids_by_sequence.setdefault(message["sequence"], message["id"]) == message["id"]
+
+    async def send_unconfirmed_messages(self, socket):
+        for message_id in self.sent_ids:
+            if message_id not in self.ids_by_sequence.values():
+                await socket.send_event(
+                    "chat.send", id=message_id, channelId=self.channel_id, body="Hello"
+                )
+
+    async def fetch_missed_messages(self):
+        since = 0
+        while since + 1 in self.ids_by_sequence:
+            since += 1
+        path = f"/channels/{self.channel_id}/messages"
+        for message in (await self.client.get_json(path, since=since, limit=200))["items"]:
+            self.add_message(message)
+
+    async def exchange_messages(self, addresses, expected_count):
+        for _ in range(CONNECTIONS_PER_CLIENT):
+            self.sent_ids += [generate_id() for _ in range(MESSAGES_PER_CONNECTION)]
+            async with connect_to_worker(self.client, next(addresses)) as socket:
+                await self.fetch_missed_messages()
+                await self.send_unconfirmed_messages(socket)
+                self.add_message((await socket.receive_event("chat.message"))["message"])
+                socket.transport.abort()
+        async with connect_to_worker(self.client, next(addresses)) as socket:
+            await self.send_unconfirmed_messages(socket)
+            await self.fetch_missed_messages()
+            while len(self.ids_by_sequence) < expected_count:
+                self.add_message((await socket.receive_event("chat.message"))["message"])
+
+
+async def test_event_reaches_a_socket_on_another_worker(cluster, host, field):
+    channel_id = await create_channel(host, "broadcast")
+    first_address, second_address = cluster.worker_addresses
+    host.base_url = f"http://{first_address}"
+
+    async with connect_to_worker(field, second_address) as socket:
+        await post_message(host, channel_id, "Storm")
+
+        assert (await socket.receive_event("chat.message"))["message"]["body"] == "Storm"
+
+
+async def test_concurrent_senders_with_reconnects_get_each_message_once_in_one_order(
+    cluster, field, analyst, host, admin
+):
+    channel_id = await create_channel(field, "group", analyst, host, admin)
+    participants = [ChatParticipant(client, channel_id) for client in (field, analyst, host, admin)]
+    expected_count = len(participants) * CONNECTIONS_PER_CLIENT * MESSAGES_PER_CONNECTION
+    addresses = cycle(cluster.worker_addresses)
+
+    await asyncio.gather(
+        *(participant.exchange_messages(addresses, expected_count) for participant in participants)
+    )
+
+    sent_ids = [message_id for participant in participants for message_id in participant.sent_ids]
+    history = participants[0].ids_by_sequence
+    assert sorted(history) == list(range(1, expected_count + 1))
+    assert sorted(history.values()) == sorted(sent_ids)
+    assert all(participant.ids_by_sequence == history for participant in participants)
+
+
+async def test_client_catches_up_and_resumes_after_a_redis_restart(cluster, host, field):
+    channel_id = await create_channel(host, "broadcast")
+    first_address, second_address = cluster.worker_addresses
+    host.base_url = f"http://{first_address}"
+
+    async with connect_to_worker(field, second_address) as socket:
+        await cluster.kill_redis()
+        await post_message(host, channel_id, "During")
+        close_code = await socket.wait_for_close_code()
+    await cluster.start_redis()
+    async with connect_to_worker(field, second_address) as socket:
+        missed = await field.list_values(f"/channels/{channel_id}/messages", "body", since=0)
+        await post_message(host, channel_id, "After")
+        live = await socket.receive_event("chat.message")
+
+    assert (close_code, missed, live["message"]["body"]) == (CloseCode.RESYNC, ["During"], "After")
