@@ -118,7 +118,11 @@ test('loading older messages keeps the scroll position', async ({ openApp, group
   expect(await oldestOfFirstPage.boundingBox()).toEqual(expectedBox);
 });
 
-test('a private asset is sent as a shared copy whose card opens', async ({ openApp, group, bin }) => {
+test('a private asset is sent as a shared copy whose card opens', async ({
+  openApp,
+  group,
+  bin,
+}) => {
   const sender = await openApp('field', group.path);
 
   await pressButton(sender, 'Send an asset');

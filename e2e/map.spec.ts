@@ -1,6 +1,6 @@
 import { sharePosition } from '@/dev/chatApi';
 import { SITES } from '@/dev/demo-data/libraryContent';
-import { updateAsset, updateMe } from '@/lib/api/generated';
+import { listAttributes, setTag, updateAsset, updateMe } from '@/lib/api/generated';
 
 import { findButton, findText, findTile, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
@@ -26,7 +26,11 @@ test('acceptance 2: a captured photo has a pin and shows on the Map', async ({ o
   await expect(page).toHaveURL(`/asset/${asset.id}`);
 });
 
-test('assets at one point across the antimeridian open as a list', async ({ openApp, connectApi, bin }) => {
+test('assets at one point across the antimeridian open as a list', async ({
+  openApp,
+  connectApi,
+  bin,
+}) => {
   const { client } = await connectApi('field');
   for (const title of ['Reef north', 'Reef south']) {
     const path = { asset_id: await bin.addAsset(title) };
@@ -34,11 +38,38 @@ test('assets at one point across the antimeridian open as a list', async ({ open
   }
   const page = await openApp('analyst', '/map', TAVEUNI);
 
-  await Promise.all([page.waitForResponse(/clusters\?west=179/), pressButton(page, 'Centre on me')]);
+  await Promise.all([
+    page.waitForResponse(/clusters\?west=179/),
+    pressButton(page, 'Centre on me'),
+  ]);
   await pressButton(page, '2 assets');
 
   await expect(findTile(page, 'Reef north')).toBeVisible();
   await expect(findTile(page, 'Reef south')).toBeVisible();
+});
+
+test('a tag filter narrows the markers', async ({ openApp, connectApi, bin }) => {
+  const { client } = await connectApi('field');
+  const assetIds = [await bin.addAsset('Cracked pile'), await bin.addAsset('Sound pile')];
+  for (const asset_id of assetIds) {
+    await updateAsset({ client, path: { asset_id }, body: { lat: -16.8, lng: 179.998 } });
+  }
+  const priority = (await listAttributes({ client })).data.items.find(
+    ({ name }) => name === 'Priority',
+  );
+  await setTag({
+    client,
+    path: { asset_id: assetIds[0], attribute_id: priority.id },
+    body: { value: 'High' },
+  });
+  const page = await openApp('analyst', '/map', TAVEUNI);
+  await pressButton(page, 'Centre on me');
+
+  await pressButton(page, 'Filter');
+  await page.getByRole('dialog').getByText('High', { exact: true }).click();
+  await pressButton(page, 'Done');
+
+  await expect(findButton(page, 'Cracked pile')).toBeVisible();
 });
 
 test('the sharing switch adds and removes a marker for others', async ({ openApp }) => {
@@ -79,7 +110,9 @@ test('the owner places a pin by dragging the map and removes it', async ({ openA
   await expect(findText(page, /55\.68210, -4\.28[34]/)).toBeVisible();
   await pressButton(page, 'Save location');
 
-  await expect.poll(bin.listAssets).toMatchObject([{ lng: expect.closeTo(-4.284, 2), locationSource: 'manual' }]);
+  await expect
+    .poll(bin.listAssets)
+    .toMatchObject([{ lng: expect.closeTo(-4.284, 2), locationSource: 'manual' }]);
   await pressButton(page, 'Change pin');
   await pressButton(page, 'Remove pin');
   await expect.poll(bin.listAssets).toMatchObject([{ lat: null }]);

@@ -5,6 +5,7 @@ export { confirmSharing } from './assetPrompts';
 export { AssetRow } from './AssetRow';
 export { AssetTile } from './AssetTile';
 export { openAsset } from './openAsset';
+export { SheetAssetGrid } from './SheetAssetGrid';
 export { useAsset, useRouteAsset } from './useAsset';
 export { useAssetActions } from './useAssetActions';
 export { type AssetList, useAssetList } from './useAssetList';

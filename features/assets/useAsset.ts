@@ -21,7 +21,7 @@ function findInCachedLists(
   queryClient: QueryClient,
   assetId: string,
 ): { initialData?: AssetRead; initialDataUpdatedAt?: number } {
-  const lists = ['listAssets', 'searchAssets'].flatMap((name) =>
+  const lists = ['listAssets', 'listMapAssets', 'searchAssets'].flatMap((name) =>
     queryClient.getQueryCache().findAll({ queryKey: [{ _id: name, _infinite: true }] }),
   );
   for (const { state } of lists.sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)) {

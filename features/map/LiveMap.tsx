@@ -6,8 +6,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner, Screen } from '@/components';
 import { radius, spacing } from '@/constants/theme';
 import { type AssetList, openAsset } from '@/features/assets';
+import { useAssetFilter } from '@/features/tags';
 import { OfflineBanner, useWorkspace } from '@/features/workspace';
-import type { AssetCluster } from '@/lib/api';
+import type { AssetCluster, Bounds } from '@/lib/api';
 import type { Coordinates } from '@/lib/device/location';
 import type { MapHandle } from '@/lib/device/map';
 import { getAssetLocation } from '@/lib/library/assetFields';
@@ -15,11 +16,10 @@ import { isColocated } from '@/lib/map/clusters';
 import { fitBounds, fitLocations } from '@/lib/map/geometry';
 
 import { AssetMarker } from './AssetMarker';
-import { FilterChips } from './FilterChips';
-import type { MapFilter } from './filters';
+import { ColocatedAssetsSheet } from './ColocatedAssetsSheet';
 import { LocateButton } from './LocateButton';
+import { MapFilterBar, type MapLayer } from './MapFilterBar';
 import { MemberMarker } from './MemberMarker';
-import { openMapAssets } from './navigation';
 import { SharingSheet, useCollapsedSheetHeight } from './SharingSheet';
 import { useClusters } from './useClusters';
 import type { LiveMember } from './useLiveMembers';
@@ -41,15 +41,17 @@ export function LiveMap({ members, recentAssets }: LiveMapProps): ReactNode {
     fitLocations([...members, ...assets.flatMap((asset) => getAssetLocation(asset) ?? [])]),
   );
   const [region, setRegion] = useState(initialRegion);
-  const [filter, setFilter] = useState<MapFilter>('all');
+  const [layer, setLayer] = useState<MapLayer>('all');
+  const [listedBounds, setListedBounds] = useState<Bounds | null>(null);
   const [lastFix, setLastFix] = useState<Coordinates>();
+  const filterControls = useAssetFilter({ isForMap: true });
+  const { filter } = filterControls;
   const { clusters, query } = useClusters(region, filter, assets);
-  const showsPeople = filter === 'all' || filter === 'people';
   const isEmpty = recentAssets.isLoaded && assets.length === 0 && members.length === 0;
 
   function openCluster(cluster: AssetCluster): void {
     if (cluster.count === 1) openAsset(cluster.cover);
-    else if (isColocated(cluster)) openMapAssets(cluster.bounds, filter);
+    else if (isColocated(cluster)) setListedBounds(cluster.bounds);
     else mapRef.current?.animateToRegion(fitBounds(cluster.bounds));
   }
 
@@ -67,15 +69,16 @@ export function LiveMap({ members, recentAssets }: LiveMapProps): ReactNode {
           bottomInset={radius.sheet}
           onRegionChange={setRegion}
         >
-          {clusters.map((cluster) => (
-            <AssetMarker key={cluster.cover.id} cluster={cluster} onPress={openCluster} />
-          ))}
-          {showsPeople &&
+          {layer !== 'people' &&
+            clusters.map((cluster) => (
+              <AssetMarker key={cluster.cover.id} cluster={cluster} onPress={openCluster} />
+            ))}
+          {layer !== 'assets' &&
             members.map((member) => <MemberMarker key={member.userId} member={member} />)}
         </MapView>
       </View>
       <View style={[styles.header, { top: top + spacing.sm }]}>
-        <FilterChips value={filter} onChange={setFilter} />
+        <MapFilterBar layer={layer} controls={filterControls} onLayerChange={setLayer} />
         <OfflineBanner />
         {!!query.error && !query.isPaused && (
           <Banner
@@ -102,6 +105,14 @@ export function LiveMap({ members, recentAssets }: LiveMapProps): ReactNode {
         members={members}
         origin={members.find((member) => member.userId === userId) ?? lastFix}
       />
+      {filterControls.sheet}
+      {listedBounds && (
+        <ColocatedAssetsSheet
+          bounds={listedBounds}
+          filter={filter}
+          onClose={() => setListedBounds(null)}
+        />
+      )}
     </Screen>
   );
 }

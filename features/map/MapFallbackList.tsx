@@ -1,13 +1,13 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner, Screen, SectionTitle, TabHeader } from '@/components';
+import { Banner, Button, EmptyState, Screen, SectionTitle, TabHeader } from '@/components';
 import { spacing } from '@/constants/theme';
 import { AssetGrid, type AssetList } from '@/features/assets';
 import { OfflineBanner } from '@/features/workspace';
 
-import { NoLocatedAssetsState } from './NoLocatedAssetsState';
 import { SharingList } from './SharingList';
 import type { LiveMember } from './useLiveMembers';
 
@@ -27,11 +27,16 @@ export function MapFallbackList({ members, assetList }: MapFallbackListProps): R
       <SectionTitle title={t('map.locatedAssets')} />
     </View>
   );
+  const emptyState = (
+    <EmptyState icon="location-outline" title={t('map.emptyTitle')} message={t('map.emptyMessage')}>
+      <Button pill icon="camera" label={t('map.capture')} onPress={() => router.push('/capture')} />
+    </EmptyState>
+  );
   return (
     <Screen>
       <TabHeader title={t('map.title')} />
       <OfflineBanner />
-      <AssetGrid list={assetList} header={header} emptyState={<NoLocatedAssetsState />} />
+      <AssetGrid list={assetList} header={header} emptyState={emptyState} />
     </Screen>
   );
 }

@@ -4,15 +4,14 @@ import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import type { QueryStatus } from '@/components';
-import { useIsOnline, useWorkspace } from '@/features/workspace';
+import { useAttributes, useIsOnline, useWorkspace } from '@/features/workspace';
 import { type AssetCluster, listMapClustersOptions } from '@/lib/api';
 import type { Region } from '@/lib/device/map';
 import { isOnlyCopy } from '@/lib/library/assetFields';
+import { applyFilter, type AssetFilter, buildFilterQuery } from '@/lib/library/assetFilter';
 import type { LibraryAsset } from '@/lib/library/types';
 import { mergeOverlappingClusters, toSingleAssetClusters } from '@/lib/map/clusters';
 import { containsLocation, getQueryBounds } from '@/lib/map/geometry';
-
-import { KINDS_BY_FILTER, type MapFilter } from './filters';
 
 const VIEWPORT_CACHE_TIME_MS = 10 * 60_000;
 
@@ -22,35 +21,34 @@ const VIEWPORT_CACHE_TIME_MS = 10 * 60_000;
  */
 export function useClusters(
   region: Region,
-  filter: MapFilter,
+  filter: AssetFilter,
   knownAssets: LibraryAsset[],
 ): { clusters: AssetCluster[]; query: QueryStatus } {
   const { client } = useWorkspace();
   const { width } = useWindowDimensions();
-  const isOnline = useIsOnline();
-  const kinds = KINDS_BY_FILTER[filter];
-  const showsAssets = filter !== 'people';
+  const attributes = useAttributes();
   const bounds = useMemo(() => getQueryBounds(region), [region]);
   const query = useQuery({
-    ...listMapClustersOptions({ client, query: { ...bounds, kind: kinds } }),
-    enabled: useIsFocused() && showsAssets,
-    placeholderData: isOnline ? keepPreviousData : undefined,
+    ...listMapClustersOptions({
+      client,
+      query: { ...bounds, ...buildFilterQuery(filter, attributes) },
+    }),
+    enabled: useIsFocused(),
+    placeholderData: useIsOnline() ? keepPreviousData : undefined,
     gcTime: VIEWPORT_CACHE_TIME_MS,
     meta: { persist: false },
   });
   const fetched = query.data?.items;
 
   const clusters = useMemo(() => {
-    if (!showsAssets) return [];
     const unclusteredAssets = fetched ? knownAssets.filter(isOnlyCopy) : knownAssets;
-    const visibleClusters = [
-      ...(fetched ?? []),
-      ...toSingleAssetClusters(unclusteredAssets),
-    ].filter(
-      ({ cover }) => containsLocation(bounds, cover) && (!kinds || kinds.includes(cover.kind)),
-    );
+    const visibleClusters = toSingleAssetClusters(
+      applyFilter(unclusteredAssets, filter, attributes),
+    )
+      .concat(fetched ?? [])
+      .filter(({ cover }) => containsLocation(bounds, cover));
     return mergeOverlappingClusters(visibleClusters, region, width);
-  }, [showsAssets, fetched, knownAssets, bounds, kinds, region, width]);
+  }, [fetched, knownAssets, filter, attributes, bounds, region, width]);
 
   return { clusters, query };
 }

@@ -1,44 +1,57 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
+import {
+  type InfiniteData,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { type AssetList, useMergedAssets } from '@/features/assets';
-import { useWorkspace } from '@/features/workspace';
-import { type AssetKind, type Bounds, listMapAssetsInfiniteOptions } from '@/lib/api';
+import { useAttributes, useWorkspace } from '@/features/workspace';
+import { type Bounds, listMapAssetsInfiniteOptions, type PageAssetRead } from '@/lib/api';
 import { cursorPaging, loadNextPage } from '@/lib/api/pagination';
 import { getAssetLocation } from '@/lib/library/assetFields';
+import {
+  applyFilter,
+  type AssetFilter,
+  buildFilterQuery,
+  DEFAULT_FILTER,
+} from '@/lib/library/assetFilter';
 import { selectNewestVersions } from '@/lib/library/versions';
-import { containsLocation } from '@/lib/map/geometry';
+import { containsLocation, WORLD_BOUNDS } from '@/lib/map/geometry';
 
 const PAGE_SIZE = 100;
 
-/** Lists the server's and the phone's assets within `bounds`, newest first. */
-export function useMapAssets({ west, south, east, north }: Bounds, kinds?: AssetKind[]): AssetList {
+function useMapAssetPages(
+  bounds: Bounds,
+  filter: AssetFilter,
+  enabled: boolean,
+): UseInfiniteQueryResult<InfiniteData<PageAssetRead>> {
   const { client } = useWorkspace();
-  const bounds = useMemo(() => ({ west, south, east, north }), [west, south, east, north]);
-  const query = useInfiniteQuery({
-    ...listMapAssetsInfiniteOptions({
-      client,
-      query: { ...bounds, kind: kinds, limit: PAGE_SIZE },
-    }),
+  const query = { ...bounds, ...buildFilterQuery(filter, useAttributes()), limit: PAGE_SIZE };
+  return useInfiniteQuery({
+    ...listMapAssetsInfiniteOptions({ client, query }),
     ...cursorPaging,
     initialPageParam: { query: bounds },
-    enabled: useIsFocused(),
+    enabled,
   });
-  const fetched = useMemo(() => query.data?.pages.flatMap((page) => page.items), [query.data]);
-  const merged = useMergedAssets(fetched, query.dataUpdatedAt);
+}
 
-  const assets = useMemo(
-    () =>
-      selectNewestVersions(merged)
-        .filter((asset) => {
-          const location = getAssetLocation(asset);
-          return location && containsLocation(bounds, location);
-        })
-        .filter(({ kind }) => !kinds || kinds.includes(kind))
-        .sort((a, b) => Date.parse(b.capturedAt) - Date.parse(a.capturedAt)),
-    [merged, bounds, kinds],
-  );
+/** Lists the server's and the phone's assets within `bounds`, newest first. */
+export function useMapAssets(bounds: Bounds, filter: AssetFilter, enabled = true): AssetList {
+  const attributes = useAttributes();
+  const query = useMapAssetPages(bounds, filter, enabled);
+  const cachedWorld = useMapAssetPages(WORLD_BOUNDS, DEFAULT_FILTER, false);
+  const { data, dataUpdatedAt } = query.isPaused && !query.data ? cachedWorld : query;
+  const fetched = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);
+  const merged = useMergedAssets(fetched, dataUpdatedAt);
 
-  return { assets, isLoaded: !!fetched, query, loadNextPage: () => loadNextPage(query) };
+  const assets = useMemo(() => {
+    const withinBounds = selectNewestVersions(merged).filter((asset) => {
+      const location = getAssetLocation(asset);
+      return location && containsLocation(bounds, location);
+    });
+    return applyFilter(withinBounds, filter, attributes);
+  }, [merged, bounds, filter, attributes]);
+
+  return { assets, isLoaded: !!query.data, query, loadNextPage: () => loadNextPage(query) };
 }

@@ -16,15 +16,17 @@ import { TagValueList } from './TagValueList';
 
 interface FilterProps {
   filter: AssetFilter;
+  /** A map has no order and shows only located assets, so those options are left out. */
+  isForMap?: boolean;
   onChange(changes: Partial<AssetFilter>): void;
 }
 
 /** Each change applies to the list at once. */
 export function FilterSheet({ onClose, ...props }: FilterProps & { onClose(): void }): ReactNode {
   const { t } = useTranslation();
-  const { filter, onChange } = props;
+  const { filter, isForMap, onChange } = props;
   return (
-    <Sheet title={t('tags.filterAndSort')} onClose={onClose}>
+    <Sheet title={t(isForMap ? 'tags.filter' : 'tags.filterAndSort')} onClose={onClose}>
       <View>
         <Section title={t('tags.title')}>
           <TagValueList
@@ -36,7 +38,7 @@ export function FilterSheet({ onClose, ...props }: FilterProps & { onClose(): vo
         </Section>
         <ContentSection {...props} />
         <DateRangeSection {...props} />
-        <SortSection {...props} />
+        {!isForMap && <SortSection {...props} />}
       </View>
       <View style={styles.row}>
         <Button
@@ -51,10 +53,15 @@ export function FilterSheet({ onClose, ...props }: FilterProps & { onClose(): vo
   );
 }
 
-function ContentSection({ filter: { kinds, isLocated }, onChange }: FilterProps): ReactNode {
+function ContentSection({
+  filter: { kinds, isLocated },
+  isForMap,
+  onChange,
+}: FilterProps): ReactNode {
   const { t } = useTranslation();
+  const locationOptions = isForMap ? [] : [true, false];
   return (
-    <Section title={t('tags.kindAndLocation')}>
+    <Section title={t(isForMap ? 'tags.kind' : 'tags.kindAndLocation')}>
       <ChipGroup>
         {zAssetKind.options.map((kind) => (
           <OptionChip
@@ -71,7 +78,7 @@ function ContentSection({ filter: { kinds, isLocated }, onChange }: FilterProps)
             }
           />
         ))}
-        {[true, false].map((value) => (
+        {locationOptions.map((value) => (
           <OptionChip
             key={String(value)}
             role="checkbox"

@@ -12,7 +12,7 @@ export interface FilterControls {
   openSheet(): void;
 }
 
-export function useAssetFilter(): FilterControls {
+export function useAssetFilter({ isForMap = false } = {}): FilterControls {
   const [filter, setFilter] = useState(DEFAULT_FILTER);
   const [isOpen, setIsOpen] = useState(false);
 
@@ -25,7 +25,12 @@ export function useAssetFilter(): FilterControls {
     changeFilter,
     openSheet: () => setIsOpen(true),
     sheet: isOpen && (
-      <FilterSheet filter={filter} onChange={changeFilter} onClose={() => setIsOpen(false)} />
+      <FilterSheet
+        filter={filter}
+        isForMap={isForMap}
+        onChange={changeFilter}
+        onClose={() => setIsOpen(false)}
+      />
     ),
   };
 }

@@ -5,22 +5,33 @@ import math
 from sqlalchemy import ColumnElement, and_, func, or_, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldroom.assets.models import Asset, AssetKind, UploadState
+from fieldroom.assets.models import Asset, UploadState
 from fieldroom.folders.visibility import is_visible_to
 from fieldroom.locations.schemas import AssetCluster, Bounds, ClusterCover
 from fieldroom.organisations.models import Member
+from fieldroom.search.conditions import (
+    build_content_conditions,
+    build_range_conditions,
+    build_text_query,
+)
+from fieldroom.search.filters import AssetFilter
+from fieldroom.tags.models import Attribute
 
 MAX_CELLS_PER_AXIS = 16
 MIN_CELL_DEGREES = 1e-7
 
 
-def is_mapped_for(member: Member, kinds: list[AssetKind] | None) -> ColumnElement[bool]:
+async def build_map_condition(
+    db: AsyncSession, member: Member, asset_filter: AssetFilter
+) -> ColumnElement[bool]:
     """Match the assets on the member's map. The app adds its own unfinished uploads."""
+    attributes = await db.scalars(select(Attribute).where(Attribute.org_id == member.org_id))
+    text_query = build_text_query([], asset_filter.tags, attributes.all())
     return and_(
         is_visible_to(Asset, member),
-        ~Asset.is_superseded,
         Asset.upload_state == UploadState.DONE,
-        Asset.kind.in_(kinds) if kinds else true(),
+        *build_range_conditions(asset_filter),
+        *build_content_conditions(asset_filter, text_query),
     )
 
 

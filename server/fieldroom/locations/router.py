@@ -1,19 +1,20 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Depends, Query
+from fastapi import APIRouter, Depends
 from sqlalchemy import select
 
-from fieldroom.assets.models import Asset, AssetKind
+from fieldroom.assets.models import Asset
 from fieldroom.assets.schemas import AssetRead
 from fieldroom.core.database import Database
 from fieldroom.core.errors import InvalidInputError
 from fieldroom.core.pagination import Page, Paging, fetch_page
 from fieldroom.core.schemas import Latitude, Longitude
 from fieldroom.locations import service
-from fieldroom.locations.clusters import fetch_clusters, is_mapped_for, is_within
+from fieldroom.locations.clusters import build_map_condition, fetch_clusters, is_within
 from fieldroom.locations.models import Position
 from fieldroom.locations.schemas import AssetCluster, Bounds, PingCreate, PositionRead
 from fieldroom.organisations.dependencies import CurrentMember
+from fieldroom.search.filters import Filtering
 
 router = APIRouter(tags=["locations"])
 
@@ -27,7 +28,6 @@ async def parse_bounds(
 
 
 Viewport = Annotated[Bounds, Depends(parse_bounds)]
-KindFilter = Annotated[list[AssetKind] | None, Query()]
 
 
 @router.post("/locations", status_code=204)
@@ -50,20 +50,22 @@ async def list_positions(db: Database, member: CurrentMember, paging: Paging) ->
 
 @router.get("/map/clusters")
 async def list_map_clusters(
-    db: Database, member: CurrentMember, bounds: Viewport, kind: KindFilter = None
+    db: Database, member: CurrentMember, bounds: Viewport, asset_filter: Filtering
 ) -> Page[AssetCluster]:
     """Cluster the assets in a viewport, which crosses the antimeridian if `west` exceeds `east`."""
-    return Page(items=await fetch_clusters(db, is_mapped_for(member, kind), bounds))
+    is_mapped = await build_map_condition(db, member, asset_filter)
+    return Page(items=await fetch_clusters(db, is_mapped, bounds))
 
 
 @router.get("/map/assets")
 async def list_map_assets(
-    db: Database, member: CurrentMember, bounds: Viewport, paging: Paging, kind: KindFilter = None
+    db: Database, member: CurrentMember, bounds: Viewport, paging: Paging, asset_filter: Filtering
 ) -> Page[AssetRead]:
-    """List the assets in a viewport, the most recently captured first."""
+    """List the assets in a viewport, the most recently captured first. `sort` is ignored."""
+    is_mapped = await build_map_condition(db, member, asset_filter)
     return await fetch_page(
         db,
-        select(Asset).where(is_mapped_for(member, kind), is_within(bounds)),
+        select(Asset).where(is_mapped, is_within(bounds)),
         paging,
         keys=[Asset.captured_at, Asset.id],
         descending=True,

@@ -2,9 +2,9 @@ import type { CSSProperties } from 'react';
 
 import type { Camera } from './camera';
 
-const MIN_TILE_SIZE = 560;
+const MIN_TILE_SIZE = 420;
 /** The drawing grows by this factor while zooming in, and then starts again. */
-const TILE_ZOOM_RANGE = 3;
+const TILE_ZOOM_RANGE = 2;
 
 const LIGHT_COLORS = {
   land: '#F1EDE2',

@@ -1,1 +1,0 @@
-export { MapAssetsScreen as default } from '@/features/map';
