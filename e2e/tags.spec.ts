@@ -12,7 +12,7 @@ import { expect, test } from './support/fixtures';
 async function chooseValue(page, attributeName, choice) {
   await pressButton(page.getByRole('dialog'), new RegExp(`^${attributeName}`));
   await page.getByRole('radio', { name: choice, exact: true }).click();
-  await pressButton(page, 'Done');
+  await pressButton(page, 'Close');
 }
 
 test('acceptance 6: filtering by Priority = High lists only matching assets', async ({

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Sheet, showErrorToast } from '@/components';
+import { Card, Sheet, showErrorToast } from '@/components';
 import { useWorkspace } from '@/features/workspace';
 import { tagAssets } from '@/lib/library/tags';
 import type { LibraryAsset } from '@/lib/library/types';
@@ -28,7 +28,6 @@ export function TagEditorSheet({
           }
         />
       </Card>
-      <Button label={t('common.done')} onPress={onClose} />
     </Sheet>
   );
 }

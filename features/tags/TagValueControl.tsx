@@ -68,7 +68,7 @@ function TypedValueForm({ attribute, value, onChange }: TagValueControlProps): R
         returnKeyType="done"
         onSubmitEditing={submitForm}
       />
-      <Button pill tone="tonal" label={t('tags.apply')} onPress={submitForm} />
+      <Button pill label={t('tags.apply')} onPress={submitForm} />
     </>
   );
 }

@@ -1,7 +1,6 @@
 from fieldroom.assets.models import AssetKind
 from fieldroom.core.errors import UnsupportedTypeError
-
-OFFICE_XML_PREFIX = "application/vnd.openxmlformats-officedocument"
+from fieldroom.media.documents import OFFICE_XML_PREFIX
 
 MIME_TYPES_BY_KIND = {
     AssetKind.PHOTO: {

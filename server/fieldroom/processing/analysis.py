@@ -10,6 +10,7 @@ from PIL import Image
 from fieldroom.assets.kinds import KINDS_BY_MIME
 from fieldroom.assets.models import Asset, AssetKind
 from fieldroom.core.storage import AssetFiles, locate_asset_files
+from fieldroom.media.documents import extract_document_text
 from fieldroom.media.errors import UnreadableMediaError
 from fieldroom.media.images import decode_photo
 from fieldroom.media.metadata import EmbeddedMetadata, read_embedded_metadata
@@ -31,6 +32,7 @@ class ContentProperties:
     duration_ms: int | None = None
     fps: float | None = None
     frame_count: int | None = None
+    document_text: str = ""
 
 
 @dataclass(frozen=True)
@@ -75,8 +77,8 @@ def decode_content(files: AssetFiles, mime: str, embedded: EmbeddedMetadata) -> 
         return ContentProperties(
             color, video.width, video.height, video.duration_ms, video.fps, video.frame_count
         )
+    text = extract_document_text(files.original, mime)
     if mime == "application/pdf":
-        return ContentProperties(
-            store_previews(render_first_page(files.original, PREVIEW_LONG_EDGE))
-        )
-    return ContentProperties()
+        color = store_previews(render_first_page(files.original, PREVIEW_LONG_EDGE))
+        return ContentProperties(color, document_text=text)
+    return ContentProperties(document_text=text)

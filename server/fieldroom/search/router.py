@@ -1,6 +1,7 @@
+import time
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 from sqlalchemy import select
 
 from fieldroom.assets.schemas import AssetRead
@@ -13,7 +14,7 @@ from fieldroom.organisations.models import Member
 from fieldroom.search.filters import Filtering
 from fieldroom.search.results import build_results
 from fieldroom.search.schemas import SearchResult
-from fieldroom.search.service import AssetQuery, find_assets
+from fieldroom.search.service import AssetQuery, find_asset_ids, load_assets
 from fieldroom.search.tokens import extract_terms
 
 router = APIRouter(tags=["search"])
@@ -26,9 +27,8 @@ async def list_assets(
     """List the assets directly in `folderId`, or in every folder when it is absent."""
     if asset_filter.folder_id is not None:
         await get_visible_folder(db, member, asset_filter.folder_id)
-    return await find_assets(
-        db, AssetQuery([member], asset_filter, paging, terms=[], admin_override=True)
-    )
+    query = AssetQuery([member], asset_filter, paging, terms=[], admin_override=True)
+    return await load_assets(db, await find_asset_ids(db, query))
 
 
 @router.get("/search")
@@ -37,6 +37,7 @@ async def search_assets(
     member: CurrentMember,
     asset_filter: Filtering,
     paging: Paging,
+    response: Response,
     q: Annotated[str, Query(max_length=MAX_SEARCH_LENGTH)] = "",
     all_organisations: Annotated[bool, Query(alias="allOrganisations")] = False,
 ) -> Page[SearchResult]:
@@ -49,7 +50,9 @@ async def search_assets(
         members += await db.scalars(
             select(Member).where(Member.user_id == member.user_id, Member.org_id != member.org_id)
         )
-    page = await find_assets(
-        db, AssetQuery(members, asset_filter, paging, terms, admin_override=False)
-    )
+    query = AssetQuery(members, asset_filter, paging, terms, admin_override=False)
+    start_time = time.perf_counter()
+    id_page = await find_asset_ids(db, query)
+    response.headers["Server-Timing"] = f"query;dur={(time.perf_counter() - start_time) * 1000:.2f}"
+    page = await load_assets(db, id_page)
     return Page(items=await build_results(db, page.items, terms), next_cursor=page.next_cursor)

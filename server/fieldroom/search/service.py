@@ -35,9 +35,7 @@ class AssetQuery:
     admin_override: bool
 
 
-async def find_assets(db: AsyncSession, query: AssetQuery) -> Page[AssetRead]:
-    """Sort and page by id alone, then load the full rows of one page."""
-    page = await find_asset_ids(db, query)
+async def load_assets(db: AsyncSession, page: Page[UUID]) -> Page[AssetRead]:
     assets = {
         asset.id: asset for asset in await db.scalars(select(Asset).where(Asset.id.in_(page.items)))
     }
@@ -48,6 +46,7 @@ async def find_assets(db: AsyncSession, query: AssetQuery) -> Page[AssetRead]:
 
 
 async def find_asset_ids(db: AsyncSession, query: AssetQuery) -> Page[UUID]:
+    """Select ids alone, which keeps the sort narrow; `load_assets` adds the rows of one page."""
     asset_filter = query.asset_filter
     org_ids = [member.org_id for member in query.members]
     sort_column = INDEXED_SORT_COLUMNS.get(asset_filter.sort_field)
