@@ -15,6 +15,10 @@ interface RenameSheetProps {
   title: string;
   name: string;
   maxLength: number;
+  /** The default is "Name". */
+  fieldLabel?: string;
+  /** The default is "Save". */
+  submitLabel?: string;
   onSave(name: string): Promise<unknown>;
   onClose(): void;
 }
@@ -23,6 +27,8 @@ export function RenameSheet({
   title,
   name,
   maxLength,
+  fieldLabel,
+  submitLabel,
   onSave,
   onClose,
 }: RenameSheetProps): ReactNode {
@@ -37,12 +43,16 @@ export function RenameSheet({
       <FormTextField
         control={control}
         name="name"
-        label={t('common.name')}
+        label={fieldLabel ?? t('common.name')}
         selectTextOnFocus
         returnKeyType="done"
         onSubmitEditing={submitForm}
       />
-      <Button label={t('common.save')} loading={formState.isSubmitting} onPress={submitForm} />
+      <Button
+        label={submitLabel ?? t('common.save')}
+        loading={formState.isSubmitting}
+        onPress={submitForm}
+      />
     </Sheet>
   );
 }

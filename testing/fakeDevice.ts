@@ -81,6 +81,11 @@ export function createFakeDevice() {
     secureStore: createFakeSecureStore(),
     sharing: { shareFile: jest.fn(), openFile: jest.fn() },
     thumbnails: { createPhotoThumbnail: createThumbnail, createVideoThumbnail: createThumbnail },
+    video: {
+      canPlayFormat: () => true,
+      readTiming: async () => ({ fps: 30, durationSeconds: 10 }),
+      extractFrame: () => files.writeTemporaryFile('frame.jpg', Buffer.from('frame')),
+    },
     webRtc: createFakeWebRtc(),
     WebView: () => null,
   } satisfies Device;

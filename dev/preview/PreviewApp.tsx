@@ -15,7 +15,7 @@ import { browserLocation } from './stand-ins/location';
 import { browserMap } from './stand-ins/map';
 import { browserNetwork } from './stand-ins/network';
 import { browserSecureStore } from './stand-ins/secureStore';
-import { createVideoThumbnail } from './stand-ins/videoThumbnail';
+import { browserVideo, createVideoThumbnail } from './stand-ins/video';
 import { browserWebRtc } from './stand-ins/webrtc';
 
 export async function createPreviewApp(): Promise<ComponentType> {
@@ -32,6 +32,7 @@ export async function createPreviewApp(): Promise<ComponentType> {
     secureStore: browserSecureStore,
     sharing: browserSharing,
     thumbnails: { createPhotoThumbnail, createVideoThumbnail },
+    video: browserVideo,
     webRtc: browserWebRtc,
     WebView: BrowserWebView,
   };

@@ -1,22 +1,40 @@
-import { useVideoPlayer, VideoView } from 'expo-video';
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactNode, useState } from 'react';
 
-import { useWorkspace } from '@/features/workspace';
 import type { LibraryAsset } from '@/lib/library/types';
 
-export function AssetPlayer({ asset }: { asset: LibraryAsset }): ReactNode {
-  const workspace = useWorkspace();
-  const source = asset.deviceCopy
-    ? workspace.deviceFiles.getOriginalUri(asset.deviceCopy)
-    : {
-        uri: `${workspace.baseUrl}/assets/${asset.id}/file`,
-        headers: workspace.buildHeaders(workspace.auth.peekAccessToken() ?? ''),
-      };
-  const player = useVideoPlayer(source, (created) => created.play());
-  return <VideoView player={player} style={styles.video} />;
+import { RangePlayer } from './RangePlayer';
+import { UrlPlayer } from './UrlPlayer';
+import { type PlayableSource, VideoSourceLoader } from './VideoSourceLoader';
+
+interface AssetPlayerProps {
+  asset: LibraryAsset;
+  onTimeUpdate?(seconds: number): void;
 }
 
-const styles = StyleSheet.create({
-  video: { width: '100%', height: '100%' },
-});
+/** Fills its parent. After an error it continues from the same position. */
+export function AssetPlayer({ asset, onTimeUpdate }: AssetPlayerProps): ReactNode {
+  const [resumeSeconds, setResumeSeconds] = useState(0);
+  const clip = asset.deviceCopy?.clip;
+
+  function renderPlayer(source: PlayableSource): ReactNode {
+    if (clip) return <RangePlayer source={source} range={clip} />;
+    return (
+      <UrlPlayer
+        key={source.uri}
+        url={source.uri}
+        startSeconds={resumeSeconds}
+        onTimeUpdate={onTimeUpdate}
+        onError={(seconds) => {
+          if (seconds > 0) setResumeSeconds(seconds);
+          source.onError();
+        }}
+      />
+    );
+  }
+
+  return (
+    <VideoSourceLoader asset={asset} purpose="watching">
+      {renderPlayer}
+    </VideoSourceLoader>
+  );
+}

@@ -11,6 +11,7 @@ import type { SecureStore } from './secureStore';
 import type { Sharing } from './sharing';
 import type { SqliteConnection } from './sqlite';
 import type { ThumbnailGenerator } from './thumbnails';
+import type { VideoDecoder } from './video';
 import type { WebRtc } from './webrtc';
 import type { WebViewProps } from './webView';
 
@@ -29,6 +30,7 @@ export interface Device {
   secureStore: SecureStore;
   sharing: Sharing;
   thumbnails: ThumbnailGenerator;
+  video: VideoDecoder;
   webRtc: WebRtc;
   WebView: ComponentType<WebViewProps>;
 }

@@ -5,6 +5,8 @@ import type { QueryName } from './QueryInvalidator';
 /** Every query whose result depends on an asset or a folder. */
 export const LIBRARY_QUERIES: QueryName[] = [
   'getAsset',
+  'getPlaybackSources',
+  'getProcessingStatus',
   'listAssets',
   'listAssetVersions',
   'listFolderTree',

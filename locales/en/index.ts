@@ -5,7 +5,9 @@ import auth from './auth.json';
 import canvas from './canvas.json';
 import capture from './capture.json';
 import chat from './chat.json';
+import clips from './clips.json';
 import common from './common.json';
+import editor from './editor.json';
 import errors from './errors.json';
 import folders from './folders.json';
 import importing from './importing.json';
@@ -13,6 +15,7 @@ import library from './library.json';
 import map from './map.json';
 import operations from './operations.json';
 import plan from './plan.json';
+import playback from './playback.json';
 import profile from './profile.json';
 import room from './room.json';
 import search from './search.json';
@@ -32,7 +35,9 @@ export const en = {
   canvas,
   capture,
   chat,
+  clips,
   common,
+  editor,
   errors,
   folders,
   importing,
@@ -40,6 +45,7 @@ export const en = {
   map,
   operations,
   plan,
+  playback,
   profile,
   room,
   search,

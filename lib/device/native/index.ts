@@ -12,6 +12,7 @@ import { createPhotoThumbnail } from './photoThumbnail';
 import { nativeSecureStore } from './secureStore';
 import { nativeSharing } from './sharing';
 import { openSqlite } from './sqlite';
+import { nativeVideo } from './video';
 import { createVideoThumbnail } from './videoThumbnail';
 import { nativeWebRtc } from './webrtc';
 
@@ -28,6 +29,7 @@ export const nativeDevice: Device = {
   secureStore: nativeSecureStore,
   sharing: nativeSharing,
   thumbnails: { createPhotoThumbnail, createVideoThumbnail },
+  video: nativeVideo,
   webRtc: nativeWebRtc,
   WebView: NativeWebView,
 };
