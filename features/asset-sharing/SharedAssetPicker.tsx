@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, showErrorToast } from '@/components';
 import { confirmSharing } from '@/features/assets';
-import { FolderPickerSheet, useFolderTree } from '@/features/folders';
+import { FolderPickerSheet, requestClipSourceUpload, useFolderTree } from '@/features/folders';
 import { useWorkspace } from '@/features/workspace';
 import { copyAsset } from '@/lib/library/assetCommands';
 import type { LibraryAsset, LibraryFolder } from '@/lib/library/types';
@@ -38,6 +38,7 @@ export function SharedAssetPicker({
 
   async function pickCopy(asset: LibraryAsset, folder: LibraryFolder): Promise<void> {
     if (!(await confirmSharing(tree, [asset], folder))) return;
+    if (!(await requestClipSourceUpload(workspace, tree, [asset], 'copy'))) return;
     onPick(await copyAsset(workspace, asset, tree.toDestination(folder)));
   }
 

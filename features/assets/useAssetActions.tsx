@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showErrorToast, showToast, ToolButton } from '@/components';
-import { FolderPickerSheet, useFolderTree } from '@/features/folders';
+import { FolderPickerSheet, requestClipSourceUpload, useFolderTree } from '@/features/folders';
 import { useHasPermission, useWorkspace } from '@/features/workspace';
 import { copyAsset, moveAssets } from '@/lib/library/assetCommands';
 import { isOnlyCopy } from '@/lib/library/assetFields';
@@ -36,6 +36,8 @@ export function useAssetActions(
 
   async function transferAssets(kind: Transfer, folder: LibraryFolder): Promise<void> {
     if (!(await confirmSharing(tree, assets, folder))) return;
+    const isUpload = folder.storage === 'server';
+    if (isUpload && !(await requestClipSourceUpload(workspace, tree, assets, kind))) return;
     setTransfer(null);
     const destination = tree.toDestination(folder);
     if (kind === 'move') {

@@ -5,9 +5,14 @@ import { ListRow, showErrorToast, showToast, useActionMenu } from '@/components'
 import { useWorkspace } from '@/features/workspace';
 import type { Visibility } from '@/lib/api';
 import { AppError } from '@/lib/errors';
-import { moveFolderToServer, updateFolder } from '@/lib/library/folderCommands';
+import {
+  moveFolderToServer,
+  selectAssetsInFolders,
+  updateFolder,
+} from '@/lib/library/folderCommands';
 import type { LibraryFolder, Storage } from '@/lib/library/types';
 
+import { requestClipSourceUpload } from './clipSourcePrompt';
 import { FolderPickerSheet } from './FolderPickerSheet';
 import { confirmVisibility } from './folderPrompts';
 import { useFolderTree } from './FolderTreeProvider';
@@ -25,6 +30,9 @@ export function MoveFolderSheet({ folder, storage, onClose }: MoveFolderSheetPro
   const showMenu = useActionMenu();
 
   async function uploadFolder(parentId: string | null, visibility: Visibility): Promise<void> {
+    const deviceAssets = workspace.userData.getData().assets.values();
+    const assets = selectAssetsInFolders(deviceAssets, tree.listSubtree(folder));
+    if (!(await requestClipSourceUpload(workspace, tree, assets, 'move'))) return;
     await moveFolderToServer(workspace, tree, folder, { parentId, visibility });
     showToast(t('folders.movingToServer', { name: folder.name }));
   }

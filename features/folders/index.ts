@@ -1,3 +1,4 @@
+export { requestClipSourceUpload } from './clipSourcePrompt';
 export {
   describeFolderAudience,
   describeFolderContents,

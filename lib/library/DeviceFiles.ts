@@ -1,4 +1,5 @@
 import type { Device } from '@/lib/device';
+import type { Thumbnail } from '@/lib/device/thumbnails';
 import { AppError } from '@/lib/errors';
 import { SerialQueue } from '@/lib/SerialQueue';
 import type { UserDataStore } from '@/lib/storage/UserDataStore';
@@ -16,7 +17,7 @@ export class DeviceFiles {
   private readonly thumbnailQueue = new SerialQueue();
 
   constructor(
-    private readonly device: Pick<Device, 'files' | 'thumbnails'>,
+    private readonly device: Pick<Device, 'files' | 'thumbnails' | 'video'>,
     private readonly userData: UserDataStore,
   ) {}
 
@@ -75,14 +76,19 @@ export class DeviceFiles {
     }
   }
 
-  private async createThumbnail(asset: DeviceAsset): Promise<void> {
-    const { files, thumbnails } = this.device;
+  private async renderThumbnail(asset: DeviceAsset): Promise<Partial<Thumbnail> & { uri: string }> {
+    const { files, thumbnails, video } = this.device;
     const uri = files.getUri(asset.filePath);
-    const thumbnail = await (asset.kind === 'photo'
+    if (asset.clip) return { uri: await video.extractFrame(uri, asset.clip.startSeconds) };
+    return asset.kind === 'photo'
       ? thumbnails.createPhotoThumbnail(uri)
-      : thumbnails.createVideoThumbnail(uri));
+      : thumbnails.createVideoThumbnail(uri);
+  }
+
+  private async createThumbnail(asset: DeviceAsset): Promise<void> {
+    const thumbnail = await this.renderThumbnail(asset);
     const thumbnailPath = `thumbnails/${asset.id}.jpg`;
-    await files.storeFile(thumbnail.uri, thumbnailPath);
+    await this.device.files.storeFile(thumbnail.uri, thumbnailPath);
     await this.userData.runTransaction((transaction) =>
       transaction.updateRow('assets', asset.id, { thumbnailPath, ...thumbnail.source }),
     );

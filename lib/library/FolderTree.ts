@@ -1,6 +1,6 @@
 import { MAX_FOLDER_DEPTH } from '@/constants/limits';
 
-import type { Destination, LibraryFolder, Storage } from './types';
+import type { Destination, LibraryAsset, LibraryFolder, Storage } from './types';
 
 const nameCollator = new Intl.Collator(undefined, { numeric: true });
 
@@ -79,5 +79,11 @@ export class FolderTree {
   toDestination(folder: LibraryFolder): Destination {
     const ancestorIds = this.listPath(folder.parentId).map(({ id }) => id);
     return { storage: folder.storage, folderId: folder.id, ancestorIds };
+  }
+
+  /** Returns the destination that places a new asset next to an existing one. */
+  getDestinationOf({ storage, folderId }: Pick<LibraryAsset, 'storage' | 'folderId'>): Destination {
+    const ancestors = this.listPath(folderId).slice(0, -1);
+    return { storage, folderId, ancestorIds: ancestors.map(({ id }) => id) };
   }
 }

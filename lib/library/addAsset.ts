@@ -8,7 +8,7 @@ import type { Workspace } from '@/lib/workspace/Workspace';
 
 import { buildOriginalPath, classifyFile } from './fileTypes';
 import { placeAsset } from './placement';
-import type { Destination, DeviceAsset } from './types';
+import type { Destination, DeviceAsset, TagValues } from './types';
 
 export interface NewAsset {
   uri: string;
@@ -21,10 +21,11 @@ export interface NewAsset {
   isCaptureTimeEstimated: boolean;
   location: Coordinates | null;
   locationSource: LocationSource;
+  tags?: TagValues;
   version?: Pick<DeviceAsset, 'versionOf' | 'versionNumber'>;
 }
 
-function buildTitle(fileName: string): string {
+export function buildTitle(fileName: string): string {
   const title = fileName.replace(/\.[^.]+$/, '').trim() || fileName;
   return [...title].slice(0, MAX_TITLE_LENGTH).join('');
 }
@@ -59,6 +60,7 @@ export async function addAsset(
     lat: location?.lat ?? null,
     lng: location?.lng ?? null,
     locationSource: source.locationSource,
+    tags: source.tags,
     width: null,
     height: null,
     durationMs: null,

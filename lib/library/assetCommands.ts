@@ -7,7 +7,7 @@ import type { Workspace } from '@/lib/workspace/Workspace';
 
 import { pickAssetFields } from './assetFields';
 import { downloadDeviceCopy } from './deviceCopies';
-import { placeAsset } from './placement';
+import { placeAsset, sortClipsLast } from './placement';
 import { withdrawUpload } from './recovery';
 import type { Destination, DeviceAsset, LibraryAsset } from './types';
 import { findUploadError } from './uploadStatus';
@@ -42,7 +42,7 @@ export function moveAssets(
 ): Promise<void> {
   const changes = { folderId: destination.folderId };
   return userData.runTransaction((transaction) => {
-    for (const asset of assets) {
+    for (const asset of sortClipsLast(assets)) {
       for (const version of listDeviceVersions(transaction, asset)) {
         const staysOnServer = version.storage === 'server' && destination.storage === 'server';
         if (staysOnServer && !findUploadError(transaction.data.outbox, version.id)) {

@@ -19,11 +19,23 @@ export function sumFileSizes(assets: Iterable<DeviceAsset>): number {
   return [...sizesByPath.values()].reduce((sum, size) => sum + size, 0);
 }
 
-/** Returns the URI of a temporary copy of the original, under its own file name. */
-export async function exportOriginal(
-  { authorize, baseUrl, client, device, deviceFiles }: Workspace,
-  asset: LibraryAsset,
+/** Returns the URI of a temporary file that holds the server's response for `path`. */
+export function downloadServerFile(
+  { authorize, baseUrl, device }: Workspace,
+  path: string,
+  fileName: string,
 ): Promise<string> {
+  return authorize((headers) =>
+    device.files
+      .downloadFile(baseUrl + path, fileName, headers)
+      .catch((cause: unknown) => Promise.reject(new AppError('download_failed', { cause }))),
+  );
+}
+
+/** Returns the URI of a temporary copy of the original, under its own file name. */
+export async function exportOriginal(workspace: Workspace, asset: LibraryAsset): Promise<string> {
+  const { client, device, deviceFiles } = workspace;
+  if (asset.deviceCopy?.clip) throw new AppError('clip_is_local');
   if (asset.deviceCopy) {
     return device.files.copyToTemporaryFile(
       deviceFiles.getOriginalUri(asset.deviceCopy),
@@ -32,11 +44,7 @@ export async function exportOriginal(
   }
   // A native download reports no status, so this request refreshes the token or names the refusal.
   await getAsset({ client, path: { asset_id: asset.id } });
-  return authorize((headers) =>
-    device.files
-      .downloadFile(`${baseUrl}/assets/${asset.id}/file`, asset.fileName, headers)
-      .catch((cause: unknown) => Promise.reject(new AppError('download_failed', { cause }))),
-  );
+  return downloadServerFile(workspace, `/assets/${asset.id}/file`, asset.fileName);
 }
 
 export async function downloadDeviceCopy(
@@ -77,10 +85,12 @@ export function setKeptOffline(
 }
 
 export function selectRemovableCopies({ assets, outbox }: UserData): DeviceAsset[] {
+  const clipSourceIds = new Set([...assets.values()].map(({ clip }) => clip?.sourceAssetId));
   return [...assets.values()].filter(
     (asset) =>
       asset.uploadedAt !== null &&
       !asset.isKeptOffline &&
+      !clipSourceIds.has(asset.id) &&
       selectDependentEntries(outbox.values(), asset.id).length === 0,
   );
 }

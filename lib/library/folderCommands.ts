@@ -6,7 +6,7 @@ import type { FolderChanges } from '@/lib/sync/operations/folders';
 import type { Workspace } from '@/lib/workspace/Workspace';
 
 import type { FolderTree } from './FolderTree';
-import { placeAsset } from './placement';
+import { placeAsset, sortClipsLast } from './placement';
 import type { DeviceAsset, LibraryFolder } from './types';
 
 export type NewFolder = Pick<LibraryFolder, 'storage' | 'parentId' | 'name' | 'visibility'>;
@@ -64,17 +64,19 @@ export function moveFolderToServer(
 ): Promise<void> {
   const targetIds = tree.listPath(target.parentId).map(({ id }) => id);
   return userData.runTransaction((transaction) => {
-    for (const folder of tree.listSubtree(root)) {
+    const subtree = tree.listSubtree(root);
+    for (const folder of subtree) {
       const parentId = folder.id === root.id ? target.parentId : folder.parentId;
       transaction.deleteRow('folders', folder.id);
       enqueueOperation(transaction, {
         type: 'folder.create',
         body: { id: folder.id, name: folder.name, parentId, visibility: target.visibility },
       });
-      const ancestorIds = [...targetIds, ...tree.toDestination(folder).ancestorIds];
-      for (const asset of selectAssetsInFolders(transaction.data.assets.values(), [folder])) {
-        placeAsset(transaction, asset, { storage: 'server', folderId: folder.id, ancestorIds });
-      }
+    }
+    const assets = selectAssetsInFolders(transaction.data.assets.values(), subtree);
+    for (const asset of sortClipsLast(assets)) {
+      const ancestorIds = [...targetIds, ...tree.getDestinationOf(asset).ancestorIds];
+      placeAsset(transaction, asset, { storage: 'server', folderId: asset.folderId, ancestorIds });
     }
   });
 }

@@ -57,6 +57,9 @@ export function mergeAssets({
       case 'asset.copy':
         assets.set(operation.copy.id, getOrCreateAsset(operation.copy));
         break;
+      case 'clip.create':
+        assets.set(operation.clip.id, getOrCreateAsset(operation.clip));
+        break;
       case 'asset.delete':
         deletedIds.add(operation.asset.id);
         break;

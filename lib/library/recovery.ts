@@ -3,7 +3,7 @@ import { t } from 'i18next';
 
 import type { Transaction } from '@/lib/storage/UserDataStore';
 import { enqueueOperation } from '@/lib/sync/entries';
-import { describeOperation } from '@/lib/sync/operations';
+import { describeOperation, type Operation } from '@/lib/sync/operations';
 import { selectDependentEntries } from '@/lib/sync/scheduling';
 import type { OutboxEntry } from '@/lib/sync/types';
 import type { Workspace } from '@/lib/workspace/Workspace';
@@ -28,6 +28,13 @@ export function withdrawUpload(transaction: Transaction, asset: DeviceAsset): vo
   }
 }
 
+/** Returns the asset whose content `operation` would have put on the server. */
+function findUnsentAsset(operation: Operation): { assetId: string; title: string } | null {
+  if (operation.type === 'upload.send') return operation;
+  if (operation.type !== 'clip.create') return null;
+  return { assetId: operation.clip.id, title: operation.clip.title };
+}
+
 /** Each asset whose upload is discarded moves to the local default bin, so that none is lost. */
 function discardSubject(
   transaction: Transaction,
@@ -40,8 +47,9 @@ function discardSubject(
   )) {
     if (operation.type === 'upload.cancel') continue;
     transaction.deleteRow('outbox', id);
-    if (operation.type !== 'upload.send') continue;
-    const { assetId, title } = operation;
+    const unsentAsset = findUnsentAsset(operation);
+    if (!unsentAsset) continue;
+    const { assetId, title } = unsentAsset;
     enqueueOperation(transaction, { type: 'upload.cancel', assetId, title });
     if (assetId !== excludedAssetId) {
       transaction.updateRow('assets', assetId, {

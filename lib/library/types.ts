@@ -27,6 +27,15 @@ export type AssetFields = Pick<
   | 'versionNumber'
 >;
 
+export interface TimeRange {
+  startSeconds: number;
+  endSeconds: number;
+}
+
+export interface ClipRange extends TimeRange {
+  sourceAssetId: string;
+}
+
 /** An asset whose original is on this phone. */
 export interface DeviceAsset extends AssetFields {
   storage: Storage;
@@ -43,6 +52,8 @@ export interface DeviceAsset extends AssetFields {
   /** "Free up space" skips the asset. */
   isKeptOffline: boolean;
   tags?: TagValues;
+  /** Set on a clip that the server has not cut. Its file is that of its source. */
+  clip?: ClipRange;
 }
 
 /** An asset as screens show it: the server's row, the device's copy and queued writes, merged. */

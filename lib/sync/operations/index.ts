@@ -1,5 +1,6 @@
 import type { OperationDescription, OperationHandler, OperationHandlers } from '../types';
 import { assetHandlers, type AssetOperation } from './assets';
+import { clipHandlers, type ClipOperation } from './clips';
 import { folderHandlers, type FolderOperation } from './folders';
 import { locationHandlers, type LocationOperation } from './locations';
 import { messageHandlers, type MessageOperation } from './messages';
@@ -10,6 +11,7 @@ import { uploadHandlers, type UploadOperation } from './uploads';
 /** Every write that can wait offline. Operations are stored, so their shapes are a data format. */
 export type Operation =
   | AssetOperation
+  | ClipOperation
   | FolderOperation
   | LocationOperation
   | MessageOperation
@@ -19,6 +21,7 @@ export type Operation =
 
 const handlers: OperationHandlers<Operation> = {
   ...assetHandlers,
+  ...clipHandlers,
   ...folderHandlers,
   ...locationHandlers,
   ...messageHandlers,

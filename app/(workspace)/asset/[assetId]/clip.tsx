@@ -1,0 +1,1 @@
+export { ClipMakerScreen as default } from '@/features/clips';

@@ -1,0 +1,3 @@
+export { ClipMakerScreen } from './ClipMakerScreen';
+export { ClipSourceSection } from './ClipSourceSection';
+export { MakeClipButton } from './MakeClipButton';
