@@ -14,6 +14,10 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 }));
 // FlashList renders nothing without native layout measurements.
 jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
+// `CanvasKit` exists only in SkiaEnvironment; elsewhere Skia can be imported but cannot draw.
+jest.mock('@shopify/react-native-skia', () =>
+  require('@shopify/react-native-skia/lib/commonjs/mock').Mock(global.CanvasKit),
+);
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );

@@ -18,12 +18,16 @@ import {
 } from '@/components';
 import { spacing } from '@/constants/theme';
 import { AssetPlaceholderScreen, useAssetActions, useRouteAsset } from '@/features/assets';
+import { ClipSourceSection, MakeClipButton } from '@/features/clips';
+import { EditButton, VersionBadge, VersionsSection } from '@/features/editor';
 import { getFolderIcon, useFolderTree } from '@/features/folders';
+import { ProcessingBanner } from '@/features/playback';
 import { ShareToSessionButton } from '@/features/sessions';
 import { TagSection } from '@/features/tags';
 import { UploadBanner } from '@/features/uploads';
 import { useWorkspace } from '@/features/workspace';
 import { formatBytes, formatDateTime, joinDetails } from '@/lib/format';
+import { isVideo } from '@/lib/library/assetFields';
 import type { LibraryAsset } from '@/lib/library/types';
 
 import { AssetHero } from './AssetHero';
@@ -75,8 +79,11 @@ function AssetDetail({ asset }: { asset: LibraryAsset }): ReactNode {
                 formatBytes(asset.sizeBytes),
               )}
             </Text>
+            <VersionBadge asset={asset} />
           </View>
           <View style={styles.tools}>
+            {asset.kind === 'photo' && <EditButton assetId={asset.id} />}
+            {isVideo(asset) && <MakeClipButton assetId={asset.id} />}
             {isDocument && (
               <ToolButton
                 icon="open-outline"
@@ -89,6 +96,7 @@ function AssetDetail({ asset }: { asset: LibraryAsset }): ReactNode {
             {actions.buttons}
           </View>
           <UploadBanner asset={asset} />
+          <ProcessingBanner asset={asset} />
           {folder?.visibility === 'private' && (
             <Banner
               icon={getFolderIcon(folder)}
@@ -104,6 +112,8 @@ function AssetDetail({ asset }: { asset: LibraryAsset }): ReactNode {
             <TextPreview assetId={asset.id} />
           )}
           <TagSection asset={asset} />
+          <ClipSourceSection asset={asset} />
+          <VersionsSection asset={asset} />
           <LocationSection asset={asset} canManage={actions.canManage} />
           <DetailsSection asset={asset} />
         </View>

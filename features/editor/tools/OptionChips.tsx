@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Chip } from '@/components';
+import { spacing } from '@/constants/theme';
+
+export interface ChipOption {
+  label: string;
+  isSelected: boolean;
+  onSelect(): void;
+}
+
+export function OptionChips({ options }: { options: ChipOption[] }): ReactNode {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.row}
+    >
+      {options.map(({ label, isSelected, onSelect }) => (
+        <Chip
+          key={label}
+          role="radio"
+          aria-checked={isSelected}
+          tone={isSelected ? 'inverse' : 'neutral'}
+          label={label}
+          onPress={onSelect}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm, paddingHorizontal: spacing.lg },
+});
