@@ -7,6 +7,7 @@ import {
   createFolder,
   type FolderCreate,
   getAsset,
+  getProcessingStatus,
   uploadChunk,
 } from '@/lib/api/generated';
 
@@ -14,6 +15,7 @@ import { waitUntil } from './backend/processes';
 import type { ApiMember } from './identity/signIn';
 
 const CHUNK_BYTES = 8 * MIB;
+const TRANSCODE_TIMEOUT_MS = 600_000;
 
 export interface MediaFile {
   name: string;
@@ -65,4 +67,12 @@ export function waitUntilProcessed({ client }: ApiMember, assetId: string): Prom
     const { data } = await getAsset({ client, path: { asset_id: assetId } });
     return data.processingState !== 'pending';
   });
+}
+
+export function waitUntilTranscoded({ client }: ApiMember, assetId: string): Promise<void> {
+  async function isTranscoded(): Promise<boolean> {
+    const { data } = await getProcessingStatus({ client, path: { asset_id: assetId } });
+    return data.state === 'done';
+  }
+  return waitUntil(`asset ${assetId} is transcoded`, isTranscoded, TRANSCODE_TIMEOUT_MS);
 }

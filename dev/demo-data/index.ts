@@ -1,5 +1,6 @@
 import type { Backend } from '../backend/backend';
 import { loadChat } from './chat';
+import { loadEdits } from './edits';
 import { loadLibrary } from './library';
 import { loadSessions } from './sessions';
 import { loadTags } from './tags';
@@ -10,6 +11,7 @@ export async function loadDemoData(backend: Backend): Promise<void> {
   const team = await loadTeam(backend);
   const library = await loadLibrary(team);
   await loadTags(team, library);
+  await loadEdits(team, library);
   await loadSessions(team, library);
   await loadChat(team, library);
 }
