@@ -1,4 +1,5 @@
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -57,4 +58,6 @@ def create_app() -> FastAPI:
         expose_headers=["Location"],
     )
     app.add_middleware(RequestLogMiddleware)
+    # Otherwise each full collection scans every imported module while all sockets wait.
+    gc.freeze()
     return app
