@@ -27,17 +27,36 @@ function LoadedAssetCard({
     );
   }
   if (query.error) {
-    return <MessageNotice icon="eye-off-outline" text={describeError(query.error)} />;
+    return (
+      <MessageNotice
+        icon="eye-off-outline"
+        onLongPress={onLongPress}
+        text={describeError(query.error)}
+      />
+    );
   }
   if (query.isPaused) {
-    return <MessageNotice icon="image-outline" text={t('common.notCachedTitle')} />;
+    return (
+      <MessageNotice
+        icon="image-outline"
+        onLongPress={onLongPress}
+        text={t('common.notCachedTitle')}
+      />
+    );
   }
   return <Skeleton style={styles.card} />;
 }
 
 export function AssetCard({ assetId, onLongPress }: AssetCardProps): ReactNode {
   const { t } = useTranslation();
-  if (!assetId) return <MessageNotice icon="eye-off-outline" text={t('errors.asset_not_found')} />;
+  if (!assetId)
+    return (
+      <MessageNotice
+        icon="eye-off-outline"
+        onLongPress={onLongPress}
+        text={t('errors.asset_not_found')}
+      />
+    );
   return <LoadedAssetCard assetId={assetId} onLongPress={onLongPress} />;
 }
 

@@ -1,28 +1,30 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 
 import { Card, Icon, type IconName, Text } from '@/components';
 import { spacing } from '@/constants/theme';
 
-/** Replaces content that is deleted or out of the member's reach. */
-export function MessageNotice({ icon, text }: { icon: IconName; text: string }): ReactNode {
+interface MessageNoticeProps {
+  icon: IconName;
+  text: string;
+  onLongPress?(): void;
+}
+
+/** Replaces content that is deleted or that the member may not see. */
+export function MessageNotice({ icon, text, onLongPress }: MessageNoticeProps): ReactNode {
   return (
-    <Card style={styles.notice}>
-      <Icon name={icon} size={15} color="onSurfaceVariant" />
-      <Text variant="caption" color="onSurfaceVariant">
-        {text}
-      </Text>
-    </Card>
+    <Pressable style={styles.target} onLongPress={onLongPress}>
+      <Card style={styles.notice}>
+        <Icon name={icon} size={15} color="onSurfaceVariant" />
+        <Text variant="caption" color="onSurfaceVariant">
+          {text}
+        </Text>
+      </Card>
+    </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: {
-    maxWidth: '100%',
-    flexShrink: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingVertical: 9,
-  },
+  target: { maxWidth: '100%', flexShrink: 1 },
+  notice: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: 9 },
 });
