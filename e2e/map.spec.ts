@@ -66,6 +66,7 @@ test('a tag filter narrows the markers', async ({ openApp, connectApi, bin }) =>
   await pressButton(page, 'Centre on me');
 
   await pressButton(page, 'Filter');
+  await pressButton(page, /^Priority/);
   await page.getByRole('dialog').getByText('High', { exact: true }).click();
   await pressButton(page, 'Done');
 

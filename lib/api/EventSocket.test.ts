@@ -1,3 +1,5 @@
+import { AppState } from 'react-native';
+
 import { advanceTime, TestPhone } from '@/testing/TestPhone';
 
 let phone: TestPhone;
@@ -44,6 +46,16 @@ it('skips the backoff when the network changes', async () => {
   phone.server.sockets[0].close(1006);
 
   phone.device.network.setCellular(true);
+  await advanceTime(0);
+
+  expect(phone.server.sockets).toHaveLength(2);
+});
+
+it('skips the backoff when the app returns to the foreground', async () => {
+  const [, handleAppState] = jest.mocked(AppState.addEventListener).mock.lastCall;
+  phone.server.sockets[0].close(1006);
+
+  handleAppState('active');
   await advanceTime(0);
 
   expect(phone.server.sockets).toHaveLength(2);

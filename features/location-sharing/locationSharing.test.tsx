@@ -1,0 +1,127 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState, Switch } from 'react-native';
+
+import { WorkspaceContext } from '@/features/workspace';
+import { respond } from '@/testing/FakeServer';
+import { deniedPermissions } from '@/testing/permissions';
+import { settleApp } from '@/testing/renderApp';
+import { TestPhone } from '@/testing/TestPhone';
+
+import { ShareLocationRow, useSharedLocationPings, useStreamLocationPings } from '.';
+
+const FIX_INTERVAL_MS = 2000;
+
+let phone: TestPhone;
+let member;
+
+beforeEach(async () => {
+  jest.mocked(AppState.addEventListener).mockClear();
+  AppState.currentState = 'active';
+  phone = await TestPhone.start();
+  const { userId, organisation } = phone.server;
+  member = {
+    userId,
+    orgId: organisation.id,
+    displayName: 'Freya',
+    role: 'field',
+    shareLocation: true,
+  };
+  phone.server.addRoute('GET /me', () => respond(member));
+  phone.server.addRoute('PATCH /me', ({ body }) => respond(Object.assign(member, body)));
+});
+
+function SharingHost({ streamId }) {
+  useSharedLocationPings();
+  useStreamLocationPings(streamId);
+  return <ShareLocationRow />;
+}
+
+async function renderSharing(streamId = null) {
+  render(
+    <WorkspaceContext value={phone.workspace}>
+      <QueryClientProvider client={phone.workspace.queryClient}>
+        <SharingHost streamId={streamId} />
+      </QueryClientProvider>
+    </WorkspaceContext>,
+  );
+  await settleApp();
+}
+
+async function emitFixes(durationMs: number) {
+  for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += FIX_INTERVAL_MS) {
+    phone.device.location.emitPosition({ lat: 55, lng: -4 });
+    await settleApp(FIX_INTERVAL_MS);
+  }
+}
+
+async function setSwitch(isOn: boolean) {
+  fireEvent(screen.getByRole('switch'), 'valueChange', isOn);
+  await settleApp();
+}
+
+function enterBackground() {
+  AppState.currentState = 'background';
+  const { calls } = jest.mocked(AppState.addEventListener).mock;
+  act(() => calls.forEach(([, listener]) => listener('background')));
+}
+
+function listSocketPings() {
+  return phone.server.sockets
+    .flatMap(({ sentEvents }) => sentEvents)
+    .filter(({ type }) => type === 'location.ping');
+}
+
+it('pings every 10 s once sharing is switched on', async () => {
+  member.shareLocation = false;
+  await renderSharing();
+  await emitFixes(10_000);
+
+  await setSwitch(true);
+  await emitFixes(30_000);
+
+  expect(listSocketPings()).toMatchObject(Array(3).fill({ lat: 55, lng: -4, accuracyM: 4 }));
+});
+
+it('stops sharing pings in the background', async () => {
+  await renderSharing();
+
+  enterBackground();
+  await emitFixes(20_000);
+
+  expect(listSocketPings()).toEqual([]);
+});
+
+it('stops pinging at once when sharing is switched off offline', async () => {
+  await renderSharing();
+  await act(() => phone.setOnline(false));
+
+  await setSwitch(false);
+  await emitFixes(10_000);
+  await act(() => phone.setOnline(true));
+
+  expect(listSocketPings()).toEqual([]);
+  expect(member.shareLocation).toBe(false);
+});
+
+it('sends only the stream’s pings, over HTTP, and continues in the background', async () => {
+  await renderSharing('stream-1');
+
+  await emitFixes(10_000);
+  enterBackground();
+  await emitFixes(10_000);
+
+  expect(phone.server.listRequests('POST', '/locations')).toMatchObject(
+    Array(2).fill({ body: { streamId: 'stream-1' } }),
+  );
+  expect(listSocketPings()).toEqual([]);
+});
+
+it('disables the switch with a hint when the permission is denied', async () => {
+  deniedPermissions.add('location');
+
+  await renderSharing();
+
+  expect(screen.UNSAFE_getByType(Switch).props).toMatchObject({ value: false, disabled: true });
+  expect(screen.getByText('Location access is off')).toBeOnTheScreen();
+});

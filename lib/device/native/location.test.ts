@@ -1,0 +1,41 @@
+import { stopLocationUpdatesAsync } from 'expo-location';
+import { defineTask } from 'expo-task-manager';
+
+import { advanceTime } from '@/testing/TestPhone';
+
+import { nativeLocation } from './location';
+
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-location', () => ({
+  Accuracy: {},
+  startLocationUpdatesAsync: jest.fn(),
+  stopLocationUpdatesAsync: jest.fn(),
+}));
+
+const NOTIFICATION = { title: 'Title', body: 'Body' };
+const FIX = { coords: { latitude: 55, longitude: -4, accuracy: 3 }, timestamp: 1000 };
+const [[, executeTask]] = jest.mocked(defineTask).mock.calls;
+
+function deliverFix() {
+  return executeTask({ data: { locations: [FIX] }, error: null });
+}
+
+beforeEach(() => jest.mocked(stopLocationUpdatesAsync).mockClear());
+
+it('passes the fixes of the background task to the listener until it unsubscribes', async () => {
+  const listener = jest.fn();
+  const stopWatching = await nativeLocation.watchPositionInBackground(listener, NOTIFICATION);
+
+  await deliverFix();
+  stopWatching();
+  await advanceTime();
+
+  expect(listener).toHaveBeenCalledWith({ lat: 55, lng: -4, accuracyM: 3, timestamp: 1000 });
+  expect(stopLocationUpdatesAsync).toHaveBeenCalledTimes(1);
+});
+
+it('stops a task that the OS restored without a listener', async () => {
+  await deliverFix();
+
+  expect(stopLocationUpdatesAsync).toHaveBeenCalledTimes(1);
+});
