@@ -41,6 +41,7 @@ export async function drawShapes(
 ): Promise<void> {
   const { data } = await createCanvasToken({ client, path: { session_id: sessionId } });
   const headers = { Authorization: `Bearer ${data.token}` };
-  for (const shape of shapes)
+  for (const shape of shapes) {
     await createCanvasElement({ client, headers, body: { id: randomUUID(), shape } });
+  }
 }

@@ -37,6 +37,8 @@ export interface BackendOptions {
 export interface Backend {
   apiUrl: string;
   api: Service;
+  /** Null when `mediamtx` is not on PATH. */
+  mediaServer: Service | null;
   hasNewDatabase: boolean;
   /** The environment variables of the server's processes. */
   environment: NodeJS.ProcessEnv;
@@ -113,15 +115,19 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
     apiUrl,
   });
   const api = startCli('api', 'serve', `--host=${listenHost}`, `--port=${ports.api}`);
-  const services = [api, startCli('worker', 'worker')];
-  if (HAS_MEDIA_SERVER) services.push(startMediaServer({ ports, password, host, listenHost }));
-  else console.log('mediamtx is not on PATH, so live video is off. Everything else works.');
+  const mediaServer = HAS_MEDIA_SERVER
+    ? startMediaServer({ ports, password, host, listenHost })
+    : null;
+  const services = [api, startCli('worker', 'worker'), mediaServer];
+  if (!mediaServer) {
+    console.log('mediamtx is not on PATH, so live video is off. Everything else works.');
+  }
   await waitUntil('the API is healthy', async () => (await fetch(`${apiUrl}/health`)).ok);
 
   async function stop(): Promise<void> {
     identityProvider.close().closeAllConnections();
-    await Promise.all(services.map((service) => service.stop()));
+    await Promise.all(services.map((service) => service?.stop()));
   }
 
-  return { apiUrl, api, hasNewDatabase, environment, runCli, stop };
+  return { apiUrl, api, mediaServer, hasNewDatabase, environment, runCli, stop };
 }

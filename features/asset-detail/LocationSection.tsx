@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button, ListRow, Section, showToast, Text, useActionMenu } from '@/components';
 import { spacing } from '@/constants/theme';
-import { MiniMap } from '@/features/map';
+import { RouteReplay } from '@/features/sessions';
 import { useWorkspace } from '@/features/workspace';
 import { updateAsset } from '@/lib/library/assetCommands';
 import { getAssetLocation } from '@/lib/library/assetFields';
@@ -54,7 +54,7 @@ export function LocationSection({ asset, canManage }: LocationSectionProps): Rea
     <Section title={t('assets.location')} action={action}>
       {location ? (
         <>
-          <MiniMap location={location} />
+          <RouteReplay asset={asset} location={location} />
           <Text variant="caption" color="onSurfaceVariant" style={styles.source}>
             {t(`assets.locationSources.${asset.locationSource}`)}
           </Text>

@@ -8,6 +8,7 @@ import { getPlaybackSourcesOptions, type PlaybackSources } from '@/lib/api';
 import { AppError } from '@/lib/errors';
 import { isOnlyCopy } from '@/lib/library/assetFields';
 import type { LibraryAsset } from '@/lib/library/types';
+import { useIsMicrophoneLive } from '@/lib/streaming/liveMicrophone';
 
 import { ProcessingState } from './ProcessingBanner';
 import { listSourceUrls, type PlaybackPurpose } from './sourceOrder';
@@ -43,6 +44,7 @@ export function VideoSourceLoader({
   const { client, device, deviceFiles, queryClient } = useWorkspace();
   const [failedFileNames, setFailedFileNames] = useState<string[]>([]);
   const processing = useUnfinishedProcessing(asset);
+  const isMicrophoneLive = useIsMicrophoneLive();
   const isUploaded = asset.remote?.uploadState === 'done';
 
   function selectUri(sources?: PlaybackSources): string | undefined {
@@ -69,19 +71,24 @@ export function VideoSourceLoader({
   }
 
   function renderPlaceholder(): ReactNode {
-    if (processing && !query.isPaused)
+    if (isMicrophoneLive) {
+      return <EmptyState icon="radio-outline" title={t('streaming.playbackBlocked')} />;
+    }
+    if (processing && !query.isPaused) {
       return <ProcessingState assetId={asset.id} status={processing} />;
+    }
     if (query.data || isOnlyCopy(asset)) {
       return <ErrorState error={new AppError('playback_failed')} onRetry={retryPlayback} />;
     }
-    if (!isUploaded)
+    if (!isUploaded) {
       return <EmptyState icon="cloud-upload-outline" title={t('playback.notUploaded')} />;
+    }
     return (
       <QueryPlaceholder query={query} skeleton={<LoadingState message={t('playback.opening')} />} />
     );
   }
 
-  if (uri) {
+  if (uri && !isMicrophoneLive) {
     return children({
       uri,
       onError: () => setFailedFileNames([...failedFileNames, getFileName(uri)]),

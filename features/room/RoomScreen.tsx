@@ -39,7 +39,7 @@ function Room({ session }: { session: SessionRead }): ReactNode {
   const publisher = usePublisher({
     sessionId: session.id,
     isPreviewing: isCameraShown,
-    onStarted: () => setIsCameraRequested(false),
+    onStartOrStop: () => setIsCameraRequested(false),
   });
   usePresence(session);
   useKeepAwake(isLive);

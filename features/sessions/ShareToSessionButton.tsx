@@ -19,8 +19,9 @@ function SessionChoices({ onPick }: { onPick(session: SessionRead): void }): Rea
   if (!live.data || !upcoming.data) return <QueryPlaceholder query={live.data ? upcoming : live} />;
 
   const sessions = [...live.data, ...upcoming.data];
-  if (sessions.length === 0)
+  if (sessions.length === 0) {
     return <EmptyState icon="videocam-outline" title={t('sessions.emptyTitle')} />;
+  }
   return sessions.map((session) => (
     <ListRow
       key={session.id}

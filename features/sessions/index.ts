@@ -1,5 +1,6 @@
 export { describeStart, formatRelativeTime } from './labels';
 export { openSession } from './navigation';
+export { RouteReplay } from './RouteReplay';
 export { SessionFormSheet } from './SessionFormSheet';
 export { SessionsScreen } from './SessionsScreen';
 export { shareIntoSession } from './shareIntoSession';

@@ -20,8 +20,8 @@ export function useSessionNotices(): void {
     const action = canOpen
       ? { label: t('sessions.open'), onPress: () => openSession(sessionId) }
       : undefined;
-    if (event.type === 'recording.interrupted')
+    if (event.type === 'recording.interrupted') {
       showToast(t('sessions.recordingInterrupted', { title }), action);
-    else if (event.startedBy !== userId) showToast(t('sessions.hasStarted', { title }), action);
+    } else if (event.startedBy !== userId) showToast(t('sessions.hasStarted', { title }), action);
   });
 }

@@ -22,8 +22,8 @@ export function HlsPlayer({ url, ...props }: HlsPlayerProps): ReactNode {
   const [attempt, setAttempt] = useState({ url, count: 0 });
   return (
     <HlsAttempt
+      key={attempt.count}
       {...props}
-      key={`${attempt.count}-${props.isMuted}`}
       url={attempt.url}
       onRetry={() => setAttempt({ url, count: attempt.count + 1 })}
     />

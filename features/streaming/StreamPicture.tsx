@@ -40,9 +40,10 @@ export function StreamPicture({
       )}
       {isActive && mode === 'hls' && (
         <HlsPlayer
-          url={stream.playbackUrl}
+          key={String(isVisible)}
+          url={isVisible ? stream.playbackUrl : stream.audioPlaybackUrl}
           fit={fit}
-          showsPicture={stream.hasVideo}
+          showsPicture={isVisible && stream.hasVideo}
           isMuted={!isAudible}
         />
       )}

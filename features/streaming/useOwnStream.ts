@@ -19,7 +19,7 @@ interface OwnStream {
 }
 
 /** The server's record of the stream that this phone publishes. Unmounting stops it. */
-export function useOwnStream(onStarted?: () => void): OwnStream {
+export function useOwnStream(onStartOrStop?: () => void): OwnStream {
   const { client } = useWorkspace();
   const [created, setCreated] = useState<StreamRead>();
   const creation = useMutation({
@@ -27,7 +27,7 @@ export function useOwnStream(onStarted?: () => void): OwnStream {
       createStream({ client, body: { id: randomUUID(), ...fields } }),
     onSuccess({ data }) {
       setCreated(data);
-      onStarted?.();
+      onStartOrStop?.();
     },
     onError: showErrorToast,
   });
@@ -48,6 +48,9 @@ export function useOwnStream(onStarted?: () => void): OwnStream {
     stream: hasEnded ? undefined : stream,
     isStarting: creation.isPending,
     startStream: creation.mutate,
-    stopStream: () => setCreated(undefined),
+    stopStream() {
+      setCreated(undefined);
+      onStartOrStop?.();
+    },
   };
 }

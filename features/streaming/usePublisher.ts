@@ -36,16 +36,20 @@ interface PublisherOptions {
   sessionId?: string;
   /** Opens the camera before any stream exists. */
   isPreviewing: boolean;
-  onStarted?(): void;
+  onStartOrStop?(): void;
 }
 
-export function usePublisher({ sessionId, isPreviewing, onStarted }: PublisherOptions): Publisher {
+export function usePublisher({
+  sessionId,
+  isPreviewing,
+  onStartOrStop,
+}: PublisherOptions): Publisher {
   const [settings, setSettings] = useState({
     isMuted: false,
     isFrontCamera: false,
     withLocation: false,
   });
-  const { stream, isStarting, startStream, stopStream } = useOwnStream(onStarted);
+  const { stream, isStarting, startStream, stopStream } = useOwnStream(onStartOrStop);
   const isForeground = useIsForeground();
   const hasCamera = useDevicePermission('camera') === 'granted';
   const hasMicrophone = useDevicePermission('microphone') === 'granted';

@@ -39,8 +39,10 @@ export const browserWebRtc: WebRtc = {
     return connection;
   },
 
-  async getUserMedia(constraints) {
-    const media = await navigator.mediaDevices.getUserMedia(constraints);
+  async getUserMedia({ audio, video }) {
+    // An upright phone rotates the sensor's landscape frames.
+    const portrait = video && { ...video, width: video.height, height: video.width };
+    const media = await navigator.mediaDevices.getUserMedia({ audio, video: portrait });
     return { media, release: () => media.getTracks().forEach((track) => track.stop()) };
   },
 };

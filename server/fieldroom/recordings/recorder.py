@@ -1,5 +1,6 @@
 """Keeps MediaMTX's recording rules, which live only in its memory, equal to the database."""
 
+from collections.abc import Sequence
 from datetime import timedelta
 
 import structlog
@@ -10,43 +11,49 @@ from fieldroom.core.events import Audience, publish_after_commit
 from fieldroom.recordings.models import Recording, RecordingState
 from fieldroom.recordings.schemas import RecordingInterrupted
 from fieldroom.sessions.events import publish_session_update
-from fieldroom.streams.mediamtx import MediaServerError, call_control_api
+from fieldroom.streams.mediamtx import MediaServerError, call_control_api, list_items
 
 RECORDER_TIMEOUT = timedelta(seconds=10)
 
 logger = structlog.get_logger()
 
 
-def get_rule_name(recording: Recording) -> str:
-    """Return a regular expression for the session's paths, including those that start later."""
-    return f"~^{recording.session_id}"
+async def apply_rules(recordings: Sequence[Recording]) -> None:
+    """Give each running recording a rule, and delete all other rules.
+
+    A rule's name is a regular expression, which also matches the streams that start later. A
+    file's name is its start time in Unix seconds.
+    """
+    expected = {
+        f"~^{recording.session_id}": f"{recording.directory}/%path/%s.%f"
+        for recording in recordings
+        if recording.state is RecordingState.RUNNING
+    }
+    rules = await list_items("config/paths")
+    actual = {rule["name"]: rule["recordPath"] for rule in rules if rule["record"]}
+    for name in actual.keys() - expected.keys():
+        await call_control_api("DELETE", f"config/paths/delete/{name}")
+    for name, record_path in expected.items() - actual.items():
+        rule = {"record": True, "recordPath": record_path}
+        response = await call_control_api("POST", f"config/paths/replace/{name}", json=rule)
+        if response.is_error:
+            raise MediaServerError(f"MediaMTX refused the recording rule: {response.text}")
 
 
-async def apply_rule(recording: Recording) -> None:
-    name = get_rule_name(recording)
-    # A part's file name is its start time in Unix seconds.
-    rule = {"record": True, "recordPath": f"{recording.directory}/%path/%s.%f"}
-    current_rule = await call_control_api("GET", f"config/paths/get/{name}")
-    if current_rule.json().get("recordPath") == rule["recordPath"]:
-        return
-    response = await call_control_api("POST", f"config/paths/replace/{name}", json=rule)
-    if response.is_error:
-        raise MediaServerError(f"MediaMTX refused the recording rule: {response.text}")
-
-
-async def reconcile_recording(db: AsyncSession, recording: Recording) -> None:
-    """Apply a running or stopping `recording`. Its state is `processing` once capture is over."""
+async def reconcile_recorder(db: AsyncSession, recordings: Sequence[Recording]) -> None:
+    """Apply all running and stopping `recordings`. Each is `processing` once capture is over."""
     try:
-        if recording.state is RecordingState.RUNNING:
-            await apply_rule(recording)
-        else:
-            await call_control_api("DELETE", f"config/paths/delete/{get_rule_name(recording)}")
-            recording.state = RecordingState.PROCESSING
-        recording.heartbeat_at = get_utc_now()
+        await apply_rules(recordings)
     except MediaServerError as error:
-        logger.warning("recorder_unavailable", recording_id=recording.id, reason=error.detail)
-        if get_utc_now() - recording.heartbeat_at > RECORDER_TIMEOUT:
-            interrupt_recording(db, recording)
+        logger.warning("recorder_unavailable", reason=error.detail)
+        for recording in recordings:
+            if get_utc_now() - recording.heartbeat_at > RECORDER_TIMEOUT:
+                interrupt_recording(db, recording)
+        return
+    for recording in recordings:
+        recording.heartbeat_at = get_utc_now()
+        if recording.state is RecordingState.STOPPING:
+            recording.state = RecordingState.PROCESSING
 
 
 def interrupt_recording(db: AsyncSession, recording: Recording) -> None:

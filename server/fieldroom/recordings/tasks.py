@@ -7,15 +7,16 @@ from uuid import UUID
 import structlog
 
 from fieldroom.core.clock import get_utc_now
-from fieldroom.core.database import call_after_commit, open_transaction
+from fieldroom.core.database import acquire_lock, call_after_commit, open_transaction
 from fieldroom.core.jobs import Queue, define_job, define_periodic_job
 from fieldroom.media.errors import UnreadableMediaError
 from fieldroom.recordings.library import add_videos_to_library
 from fieldroom.recordings.models import Recording, RecordingState
-from fieldroom.recordings.recorder import reconcile_recording
+from fieldroom.recordings.recorder import reconcile_recorder
 from fieldroom.recordings.rendering import render_videos
 from fieldroom.recordings.service import select_recordings_for_update
 from fieldroom.sessions.events import publish_session_update
+from fieldroom.streams.service import has_current_streams
 
 STALLED_RENDERING_AGE = timedelta(minutes=5)
 MAX_FAILURE_COUNT = 3
@@ -27,8 +28,12 @@ logger = structlog.get_logger()
 async def reconcile_recordings() -> None:
     statement = select_recordings_for_update(RecordingState.RUNNING, RecordingState.STOPPING)
     async with open_transaction() as db:
-        for recording in await db.scalars(statement):
-            await reconcile_recording(db, recording)
+        await acquire_lock(db, "recorder")
+        recordings = (await db.scalars(statement)).all()
+        # Any stream could match a rule that an interrupted recording left behind.
+        if recordings or await has_current_streams(db):
+            await reconcile_recorder(db, recordings)
+        for recording in recordings:
             if recording.state is RecordingState.PROCESSING:
                 render_recording.enqueue_after_commit(db, recording.id)
 

@@ -40,9 +40,9 @@ class LivePlaybackToken(SignedToken):
     user_id: UUID
 
 
-def build_playback_url(stream: Stream, user_id: UUID) -> str:
+def build_hls_url(stream: Stream, user_id: UUID) -> str:
     token = LivePlaybackToken(stream_id=stream.id, user_id=user_id).encode()
-    return get_settings().build_public_url(f"/streams/hls/{token}/master.m3u8")
+    return get_settings().build_public_url(f"/streams/hls/{token}")
 
 
 async def register_viewer(token: str) -> Stream:
@@ -70,10 +70,18 @@ async def read_live_file(path: Path) -> bytes:
         return b""
 
 
+def build_playlist_response(playlist: str | bytes) -> Response:
+    return Response(playlist, media_type=PLAYLIST_MIME, headers=LIVE_HEADERS)
+
+
 @router.get("/master.m3u8")
 async def get_live_master_playlist(stream: WatchedStream) -> Response:
-    playlist = build_live_master_playlist(has_video=stream.has_video)
-    return Response(playlist, media_type=PLAYLIST_MIME, headers=LIVE_HEADERS)
+    return build_playlist_response(build_live_master_playlist(has_video=stream.has_video))
+
+
+@router.get("/audio.m3u8")
+async def get_live_audio_playlist(_stream: WatchedStream) -> Response:
+    return build_playlist_response(build_live_master_playlist(has_video=False))
 
 
 @router.get("/{rendition:int}.m3u8")
@@ -85,7 +93,7 @@ async def get_live_playlist(stream: WatchedStream, rendition: int) -> Response:
             while True:
                 playlist = await read_live_file(path)
                 if playlist.count(b"#EXTINF") >= MIN_SEGMENT_COUNT:
-                    return Response(playlist, media_type=PLAYLIST_MIME, headers=LIVE_HEADERS)
+                    return build_playlist_response(playlist)
                 await asyncio.sleep(PLAYLIST_POLL_INTERVAL_SECONDS)
     except TimeoutError as error:
         detail = f"Stream {stream.id} has no segments after {PLAYLIST_TIMEOUT_SECONDS} s."

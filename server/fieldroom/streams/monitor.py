@@ -5,7 +5,7 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 import structlog
-from sqlalchemy import exists, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldroom.core.clock import get_utc_now
@@ -18,7 +18,7 @@ from fieldroom.streams.models import Stream, StreamState
 from fieldroom.streams.schemas import StreamSummary
 from fieldroom.streams.service import (
     end_stream,
-    is_current_stream,
+    has_current_streams,
     publish_stream_state,
     select_streams_for_update,
 )
@@ -50,7 +50,7 @@ async def fetch_status() -> MediaServerStatus:
 
 async def reconcile_streams() -> None:
     async with open_transaction() as db:
-        if not await db.scalar(select(exists().where(is_current_stream()))):
+        if not await has_current_streams(db):
             return
     status = await fetch_status()
     permitted_connections: set[PeerConnection] = set()

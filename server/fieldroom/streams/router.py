@@ -20,11 +20,13 @@ router.include_router(signalling.router)
 
 
 def serialize_stream(member: Member, stream: Stream) -> StreamRead:
+    hls_url = hls.build_hls_url(stream, member.user_id)
     return StreamRead(
         **dict(StreamSummary.model_validate(stream)),
         ingest_url=signalling.build_signalling_url(stream, "whip"),
         whep_url=signalling.build_signalling_url(stream, "whep"),
-        playback_url=hls.build_playback_url(stream, member.user_id),
+        playback_url=f"{hls_url}/master.m3u8",
+        audio_playback_url=f"{hls_url}/audio.m3u8",
     )
 
 

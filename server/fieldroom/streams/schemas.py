@@ -53,6 +53,7 @@ class StreamRead(StreamSummary):
     ingest_url: str
     whep_url: str
     playback_url: str
+    audio_playback_url: str
 
 
 class StreamStart(ClientEvent):

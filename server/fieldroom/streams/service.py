@@ -32,6 +32,10 @@ def is_current_stream() -> ColumnElement[bool]:
     return Stream.ended_at.is_(None) | (Stream.ended_at > get_utc_now() - ENDED_STREAM_RETENTION)
 
 
+async def has_current_streams(db: AsyncSession) -> bool:
+    return await db.scalar(select(Stream.id).where(is_current_stream()).limit(1)) is not None
+
+
 def select_streams_for_update() -> Select[Stream]:
     """Lock in the order of the ids, so that two transactions cannot deadlock."""
     return select(Stream).order_by(Stream.id).with_for_update(of=Stream, key_share=True)

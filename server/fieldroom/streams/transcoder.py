@@ -26,8 +26,12 @@ MAX_LAG_SECONDS = 5
 logger = structlog.get_logger()
 
 
+def locate_hls_root() -> Path:
+    return get_settings().media_directory / "live"
+
+
 def locate_hls_directory(stream_id: UUID) -> Path:
-    return get_settings().media_directory / "live" / str(stream_id)
+    return locate_hls_root() / str(stream_id)
 
 
 def create_transcoder_lease(stream_id: UUID) -> Lock:
