@@ -4,6 +4,7 @@ import { getChromiumOptions } from './dev/chromium';
 
 const PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 568 };
+const SCREENSHOT_BROWSER = getChromiumOptions('bridge-1');
 
 export default defineConfig({
   testDir: 'e2e',
@@ -28,7 +29,7 @@ export default defineConfig({
       (['light', 'dark'] as const).map((colorScheme) => ({
         name: `screens-${colorScheme}-${viewport.width}`,
         testMatch: '*.screens.ts',
-        use: { viewport, colorScheme, deviceScaleFactor: 2 },
+        use: { viewport, colorScheme, deviceScaleFactor: 2, launchOptions: SCREENSHOT_BROWSER },
       })),
     ),
   ],

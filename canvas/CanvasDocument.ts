@@ -5,8 +5,9 @@ import type { Change, Element } from './types';
 type ElementMap = Map<string, CanvasElementRead>;
 
 function mergeElement(elements: ElementMap, element: CanvasElementRead): void {
-  if (element.revision > (elements.get(element.id)?.revision ?? 0))
+  if (element.revision > (elements.get(element.id)?.revision ?? 0)) {
     elements.set(element.id, element);
+  }
 }
 
 /** The server's elements, overlaid with this participant's changes that it has not confirmed. */

@@ -56,9 +56,9 @@ function startDrawing(
       showPointer(position, draft);
     },
     finish(end) {
-      if (kind === 'arrow' && measureDistance(start, end) < TAP_DISTANCE)
+      if (kind === 'arrow' && measureDistance(start, end) < TAP_DISTANCE) {
         showPointer(position, null);
-      else canvasDocument.addElement(draft);
+      } else canvasDocument.addElement(draft);
     },
     cancel: () => showPointer(position, null),
   };

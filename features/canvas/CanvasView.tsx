@@ -24,12 +24,13 @@ export function CanvasView(props: CanvasProps): ReactNode {
   });
 
   if (!query.data) return <QueryPlaceholder query={query} />;
-  if (hasPageFailed)
+  if (hasPageFailed) {
     return (
       <ErrorState
         error={new AppError('canvas_unavailable')}
         onRetry={() => setHasPageFailed(false)}
       />
     );
+  }
   return <CanvasBoard {...props} token={query.data} onError={() => setHasPageFailed(true)} />;
 }

@@ -56,10 +56,12 @@ function Streams({ session, publisher, isShown }: VideoPageProps): ReactNode {
       (stream.userId !== userId && now - Date.parse(stream.endedAt) < ENDED_TILE_DURATION_MS),
   );
 
-  if (!streams)
+  if (!streams) {
     return <QueryPlaceholder query={query} skeleton={<Skeleton style={styles.fill} />} />;
-  if (streams.length > 0)
+  }
+  if (streams.length > 0) {
     return <StreamGrid streams={streams} publisher={publisher} isShown={isShown} />;
+  }
   return (
     <ScrollView contentContainerStyle={styles.fill}>
       {session.state === 'scheduled' ? (

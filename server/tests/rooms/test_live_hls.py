@@ -2,11 +2,13 @@ import asyncio
 import json
 import subprocess
 from urllib.parse import urljoin
+from uuid import uuid4
 
 import pytest
 
-from fieldroom.streams.transcoder import locate_hls_directory
-from tests.support.mediamtx import publish_media
+from fieldroom.streams.tasks import delete_abandoned_segments
+from fieldroom.streams.transcoder import create_transcoder_lease, locate_hls_directory
+from tests.support.mediamtx import publish_media, wait_until
 from tests.support.rooms import create_stream
 
 VIDEO_RENDITIONS = [[("h264", 1280), ("aac", None)], [("h264", 480), ("aac", None)]]
@@ -47,3 +49,36 @@ async def test_renditions_exist_from_the_first_viewer_until_the_end(
 
     assert [describe_segment(segment) for segment in segments] == expected
     assert not locate_hls_directory(stream["id"]).exists()
+
+
+@pytest.mark.usefixtures("media_server")
+async def test_playlist_continues_after_the_publisher_reconnects(field, anonymous, job_queue):
+    stream = await create_stream(field)
+    [url] = await list_playlist_urls(anonymous, stream["audioPlaybackUrl"])
+    transcoder = asyncio.create_task(job_queue.run_jobs())
+
+    async def find_continued_playlist():
+        playlist = (await anonymous.get(url)).text
+        return ".ts\n#EXT-X-DISCONTINUITY\n" in playlist and playlist
+
+    async with publish_media(stream):
+        await list_playlist_urls(anonymous, url)
+    async with publish_media(stream):
+        playlist = await wait_until(find_continued_playlist)
+    await field.post(f"/streams/{stream['id']}/stop")
+    await transcoder
+
+    segment_names = [line for line in playlist.splitlines() if line.endswith(".ts")]
+    assert len(set(segment_names)) == len(segment_names)
+    assert "#EXT-X-ENDLIST" not in playlist
+
+
+async def test_only_segments_without_a_transcoder_are_deleted():
+    stream_ids = [uuid4(), uuid4()]
+    for stream_id in stream_ids:
+        locate_hls_directory(stream_id).mkdir(parents=True)
+    await create_transcoder_lease(stream_ids[0]).acquire()
+
+    await delete_abandoned_segments.run()
+
+    assert [locate_hls_directory(stream_id).exists() for stream_id in stream_ids] == [True, False]

@@ -10,8 +10,11 @@ from fieldroom.core.settings import get_settings
 from fieldroom.media.composite import assign_cells
 from fieldroom.media.recorded_parts import TimedMedia
 from fieldroom.organisations.permissions import Role
+from fieldroom.recordings.models import Recording, RecordingState
 from fieldroom.recordings.rendering import list_parts
 from fieldroom.recordings.tasks import reconcile_recordings, requeue_stalled_recordings
+from fieldroom.streams.mediamtx import list_items
+from tests.support.factories import update_rows
 from tests.support.mediamtx import publish_media, wait_until
 from tests.support.rooms import create_stream, send_stream_ping
 
@@ -142,6 +145,16 @@ async def test_dead_recorder_keeps_the_media_and_tells_the_host(
     assert (await socket.receive_event("recording.interrupted"))["title"] == "Inspection"
     assert (await host.get_json(session_path))["recording"] is False
     assert list_colors((await finish_recording())[0]["path"]) == ["red"]
+
+
+@pytest.mark.usefixtures("recorder")
+async def test_recorder_that_answers_again_stops_an_interrupted_recording(field, session):
+    await create_stream(field, session)
+    await update_rows(Recording, state=RecordingState.PROCESSING, is_interrupted=True)
+
+    await reconcile_recordings.run()
+
+    assert not any(rule["record"] for rule in await list_items("config/paths"))
 
 
 @pytest.mark.usefixtures("recorder")

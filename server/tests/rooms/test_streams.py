@@ -5,6 +5,7 @@ import pytest
 from sqlalchemy import delete
 
 from fieldroom.core.database import open_transaction
+from fieldroom.core.settings import get_settings
 from fieldroom.organisations.models import Member
 from fieldroom.streams import mediamtx
 from fieldroom.streams.sdp import remove_candidates
@@ -60,6 +61,15 @@ async def test_stream_needs_a_live_session(host):
     response = await post_stream(host, await create_session(host))
 
     assert get_problem(response) == (409, "session_not_started")
+
+
+async def test_urls_keep_the_sub_path_of_the_server(field, session_path, monkeypatch):
+    base_url = "https://fieldroom.test:8443/media/"
+    monkeypatch.setattr(get_settings(), "public_url", base_url)
+
+    fields = await create_stream(field) | await field.get_json(session_path)
+
+    assert {url[: len(base_url)] for name, url in fields.items() if "Url" in name} == {base_url}
 
 
 async def test_concurrent_streams_stop_at_the_limit(field, session):
