@@ -56,7 +56,7 @@ async function emitFixes(durationMs: number) {
 }
 
 async function setSwitch(isOn: boolean) {
-  fireEvent(screen.getByRole('switch'), 'valueChange', isOn);
+  fireEvent(screen.getByLabelText('Share my location'), 'valueChange', isOn);
   await settleApp();
 }
 
