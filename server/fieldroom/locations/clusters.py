@@ -2,7 +2,8 @@
 
 import math
 
-from sqlalchemy import ColumnElement, and_, func, or_, select, true
+from sqlalchemy import ColumnElement, Float, and_, func, or_, select, true
+from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldroom.assets.models import Asset, UploadState
@@ -36,10 +37,9 @@ async def build_map_condition(
 
 
 def is_within(bounds: Bounds) -> ColumnElement[bool]:
-    combine = and_ if bounds.west <= bounds.east else or_
     return and_(
         Asset.lat.between(bounds.south, bounds.north),
-        combine(Asset.lng >= bounds.west, Asset.lng <= bounds.east),
+        or_(*(Asset.lng.between(west, east) for west, east in list_longitude_ranges(bounds))),
     )
 
 
@@ -49,10 +49,26 @@ def compute_cells_per_degree(span_degrees: float) -> float:
     return math.pow(2, -math.ceil(math.log2(cell_degrees)))
 
 
+def list_longitude_ranges(bounds: Bounds) -> list[tuple[float, float]]:
+    if bounds.west <= bounds.east:
+        return [(bounds.west, bounds.east)]
+    return [(bounds.west, 180), (-180, bounds.east)]
+
+
 async def fetch_clusters(
     db: AsyncSession, is_mapped: ColumnElement[bool], bounds: Bounds
 ) -> list[AssetCluster]:
-    lng_span = bounds.east - bounds.west + (360 if bounds.west > bounds.east else 0)
+    lng_ranges = list_longitude_ranges(bounds)
+    columns_per_degree = compute_cells_per_degree(sum(east - west for west, east in lng_ranges))
+    column_edges = {
+        index / columns_per_degree
+        for west, east in lng_ranges
+        for index in range(
+            math.floor(west * columns_per_degree), math.floor(east * columns_per_degree) + 1
+        )
+    }
+    columns = select(func.unnest(array(sorted(column_edges)), type_=Float).label("edge")).subquery()
+    # One range per column makes the planner scan only the index, even when every asset is in view.
     cells = (
         select(
             func.count().label("asset_count"),
@@ -63,11 +79,9 @@ async def fetch_clusters(
             func.max(Asset.captured_at).label("last_captured_at"),
         )
         .where(is_mapped, is_within(bounds))
-        .group_by(
-            func.floor(Asset.lng * compute_cells_per_degree(lng_span)),
-            func.floor(Asset.lat * compute_cells_per_degree(bounds.north - bounds.south)),
-        )
-        .subquery()
+        .where(Asset.lng >= columns.c.edge, Asset.lng < columns.c.edge + 1 / columns_per_degree)
+        .group_by(func.floor(Asset.lat * compute_cells_per_degree(bounds.north - bounds.south)))
+        .lateral()
     )
     cover = (
         select(Asset.id, Asset.title, Asset.kind, Asset.has_preview, Asset.lat, Asset.lng)
@@ -81,7 +95,9 @@ async def fetch_clusters(
         .limit(1)
         .lateral()
     )
-    rows = await db.execute(select(cells, cover).join_from(cells, cover, true()))
+    rows = await db.execute(
+        select(cells, cover).join_from(columns, cells, true()).join(cover, true())
+    )
     return [
         AssetCluster(
             count=row.asset_count,
