@@ -18,7 +18,9 @@ test('acceptance 2: a captured photo has a pin and shows on the Map', async ({ o
   await pressButton(page, 'Close');
 
   await expect(findButton(page, /Photo, Has location/)).toBeVisible();
-  await expect.poll(bin.listAssets).toMatchObject([{ uploadState: 'done' }]);
+  await expect
+    .poll(bin.listAssets)
+    .toMatchObject([{ lat: -16.8, lng: 179.998, processingState: 'done' }]);
   const [asset] = await bin.listAssets();
   await page.goto('/map');
   await pressButton(page, 'Centre on me');

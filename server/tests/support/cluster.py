@@ -8,7 +8,7 @@ from contextlib import AsyncExitStack, asynccontextmanager, suppress
 import httpx2
 from websockets.asyncio.client import connect
 
-from tests.support.mediamtx import find_free_address, kill_process, wait_until
+from tests.support.processes import find_free_address, kill_process, wait_until
 from tests.support.sockets import EventSocket
 
 

@@ -3,35 +3,14 @@
 import asyncio
 import os
 import secrets
-import socket
 from contextlib import asynccontextmanager, suppress
 from pathlib import Path
 
 from fieldroom.streams import mediamtx
 from fieldroom.streams.settings import get_stream_settings
+from tests.support.processes import find_free_address, kill_process, wait_until
 
 CONFIGURATION_PATH = Path(__file__).parents[2] / "mediamtx.yml"
-WAIT_TIMEOUT_SECONDS = 60
-
-
-async def wait_until(check):
-    """Poll the coroutine function `check`, and return its first truthy result."""
-    async with asyncio.timeout(WAIT_TIMEOUT_SECONDS):
-        while True:
-            if result := await check():
-                return result
-            await asyncio.sleep(0.1)
-
-
-def find_free_address():
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        return f"127.0.0.1:{listener.getsockname()[1]}"
-
-
-async def kill_process(process):
-    with suppress(ProcessLookupError):
-        process.kill()
-    await process.wait()
 
 
 class MediaServer:
