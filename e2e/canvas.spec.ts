@@ -84,3 +84,28 @@ test('a photo that moves to a private folder leaves the open canvas', async ({
 
   await expect(findText(viewer, 'Draw here')).toBeVisible();
 });
+
+test('a participant who reconnects gets the strokes drawn meanwhile', async ({
+  openApp,
+  session,
+  author,
+}) => {
+  const viewer = await openApp('analyst', session.path);
+  const link = { isUp: true, socket: null };
+  await viewer.routeWebSocket(/canvas\/ws/, (socket) => {
+    link.socket = socket;
+    return link.isUp ? socket.connectToServer() : socket.close();
+  });
+  await openEmptyCanvas(viewer);
+
+  link.isUp = false;
+  await link.socket.close();
+  await expect(findText(viewer, 'Reconnecting…')).toBeVisible();
+  await Promise.all([
+    author.waitForResponse('**/canvas/elements'),
+    drawStroke(author, [100, 300], [300, 400]),
+  ]);
+  link.isUp = true;
+
+  await expect.poll(() => countInkPixels(viewer)).toBeGreaterThan(100);
+});

@@ -17,6 +17,7 @@ import {
   getColorName,
   goLiveInRoom,
   listPlayingVideos,
+  observePeerConnection,
   openTab,
   showColorToCamera,
   test,
@@ -157,42 +158,31 @@ test('acceptance 12: a second recording is refused', async ({ openApp, session }
   await expect(findText(second, 'Recording already running')).toBeVisible();
 });
 
-test('a voice is heard over loopback on every tab, until its publisher vanishes', async ({
+test('a voice is heard over loopback on another tab, and again after an outage', async ({
   openApp,
+  apiUrl,
   session,
 }) => {
-  const [speaker, listener] = [
-    await openApp('field', session.path),
-    await openApp('analyst', session.path),
-  ];
-  const connections = await listener.evaluateHandle(() => {
-    const opened: RTCPeerConnection[] = [];
-    window.RTCPeerConnection = class extends RTCPeerConnection {
-      constructor(configuration) {
-        super(configuration);
-        opened.push(this);
-      }
-    };
-    return opened;
-  });
-  const readStats = () =>
-    connections.evaluate(async (opened) => [
-      ...((await opened.at(-1)?.getStats())?.values() ?? []),
-    ]);
-  await openTab(listener, 'Chat');
-
+  const speaker = await openApp('field', session.path);
+  const listener = await openApp('analyst', session.path);
+  const [uplink, downlink] = await Promise.all([speaker, listener].map(observePeerConnection));
+  const isAudible = async () =>
+    (await downlink.readStats()).some((entry) => entry.totalAudioEnergy > 0.001);
   await pressButton(speaker, 'Speak');
+  await expect.poll(isAudible).toBe(true);
 
-  await expect
-    .poll(async () => (await readStats()).some((entry) => entry.totalAudioEnergy > 0.001))
-    .toBe(true);
-  const addresses = (await readStats())
+  const reconnectServer = await disconnectServer(speaker, apiUrl);
+  await uplink.closeConnection();
+  await expect(findButton(listener, 'Freya Murray · Reconnecting…')).toBeVisible();
+  await expect.poll(isAudible).toBe(false);
+  await openTab(listener, 'Chat');
+  await reconnectServer();
+
+  await expect.poll(isAudible).toBe(true);
+  const addresses = (await downlink.readStats())
     .flatMap((entry) => entry.address || [])
     .filter((address) => !UNSPECIFIED_ADDRESSES.includes(address));
   expect(new Set(addresses)).toEqual(new Set(['127.0.0.1']));
-  await openTab(listener, 'Video');
-  await speaker.close();
-  await expect(findButton(listener, 'Freya Murray · Reconnecting…')).toBeVisible();
 });
 
 test('a host schedules, renames and cancels a session', async ({ openApp }) => {

@@ -107,3 +107,26 @@ export async function drawStroke(page: Page, from: [number, number], to: [number
   await startDrag(page, from, to);
   await page.mouse.up();
 }
+
+/** Gives access to the newest peer connection that the page opens from now on. */
+export async function observePeerConnection(page: Page) {
+  const connections = await page.evaluateHandle(() => {
+    const opened: RTCPeerConnection[] = [];
+    window.RTCPeerConnection = class extends RTCPeerConnection {
+      constructor(configuration) {
+        super(configuration);
+        opened.unshift(this);
+      }
+    };
+    return opened;
+  });
+  return {
+    readStats: () =>
+      connections.evaluate(async ([newest]) => [...((await newest?.getStats())?.values() ?? [])]),
+    closeConnection: () =>
+      connections.evaluate(([newest]) => {
+        newest.close();
+        newest.dispatchEvent(new Event('connectionstatechange'));
+      }),
+  };
+}
