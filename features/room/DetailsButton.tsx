@@ -64,7 +64,7 @@ export function DetailsButton({ session }: { session: SessionRead }): ReactNode 
     <>
       <IconButton
         icon="people-outline"
-        tone="plain"
+
         label={t('room.participants')}
         onPress={() => setSheet('details')}
       />

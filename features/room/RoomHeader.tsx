@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BackButton, ElapsedTimeBadge, Header } from '@/components';
+import { ElapsedTimeBadge, Header } from '@/components';
 import type { SessionRead } from '@/lib/api';
 import { formatDateTime } from '@/lib/format';
+
+import { DetailsButton } from './DetailsButton';
 
 export function RoomHeader({ session }: { session: SessionRead }): ReactNode {
   const { t } = useTranslation();
@@ -16,7 +18,6 @@ export function RoomHeader({ session }: { session: SessionRead }): ReactNode {
           ? t('room.ended', { time: formatDateTime(endedAt) })
           : t('room.participantCount', { count: participants.length })
       }
-      leading={<BackButton />}
     >
       {recordingStartedAt !== null && (
         <ElapsedTimeBadge
@@ -24,6 +25,7 @@ export function RoomHeader({ session }: { session: SessionRead }): ReactNode {
           startTime={Date.parse(recordingStartedAt)}
         />
       )}
+      {!endedAt && <DetailsButton session={session} />}
     </Header>
   );
 }

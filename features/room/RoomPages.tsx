@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import { TextTabs } from '@/components';
 import { spacing } from '@/constants/theme';
@@ -12,7 +12,6 @@ import type { AssetRead, SessionRead } from '@/lib/api';
 import { useDevice } from '@/lib/device/DeviceContext';
 
 import { ContentPage } from './ContentPage';
-import { DetailsButton } from './DetailsButton';
 import { RecordingsPage } from './Recordings';
 import { useSharedItems } from './roomQueries';
 import { SharedItemRow } from './SharedItemRow';
@@ -74,12 +73,15 @@ export function RoomPages({ session, publisher, isShown }: RoomPagesProps): Reac
     <>
       {/* A stroke must move neither the pager nor the screen. */}
       <Stack.Screen options={{ gestureEnabled: page !== 'canvas' }} />
-      <View style={styles.tabBar}>
-        <View style={styles.fill}>
-          <TextTabs tabs={tabs} value={page} onChange={showPage} />
-        </View>
-        {!hasEnded && <DetailsButton session={session} />}
-      </View>
+      <ScrollView
+        horizontal
+        bounces={false}
+        showsHorizontalScrollIndicator={false}
+        style={styles.tabBar}
+        contentContainerStyle={styles.tabs}
+      >
+        <TextTabs tabs={tabs} value={page} onChange={showPage} />
+      </ScrollView>
       <Pager
         pageIndex={PAGES.indexOf(page)}
         isSwipeEnabled={page !== 'canvas'}
@@ -96,12 +98,7 @@ export function RoomPages({ session, publisher, isShown }: RoomPagesProps): Reac
 }
 
 const styles = StyleSheet.create({
-  tabBar: {
-    flexDirection: 'row',
-    marginBottom: spacing.sm,
-    paddingLeft: spacing.page,
-    paddingRight: spacing.xs,
-  },
-  fill: { flex: 1 },
+  tabBar: { flexGrow: 0, marginBottom: spacing.sm },
+  tabs: { paddingHorizontal: spacing.lg },
   page: { width: '100%', height: '100%' },
 });

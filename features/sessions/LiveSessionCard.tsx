@@ -56,7 +56,7 @@ export function LiveSessionCard({ session }: { session: SessionRead }): ReactNod
         />
       )}
       <LinearGradient
-        colors={[`${palette.ink}00`, `${palette.ink}E6`]}
+        colors={[`${palette.black}00`, `${palette.black}CC`]}
         locations={[0.3, 1]}
         style={StyleSheet.absoluteFill}
       />

@@ -28,7 +28,7 @@ export function TileNotice({ interruption }: { interruption: Interruption }): Re
   return (
     <View style={styles.notice}>
       {icon ? (
-        <Icon name={icon} size={32} color="onSurfaceVariant" />
+        <Icon name={icon} size={20} color="onSurfaceVariant" />
       ) : (
         <ActivityIndicator aria-hidden color={palette.white} />
       )}
@@ -43,9 +43,12 @@ const styles = StyleSheet.create({
   notice: {
     position: 'absolute',
     inset: 0,
+    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
+    // Keeps the text of a small tile above its name label.
+    paddingBottom: spacing.md,
     backgroundColor: darkColors.surface,
   },
 });

@@ -49,7 +49,7 @@ function LoadedAssetCard({
 
 export function AssetCard({ assetId, onLongPress }: AssetCardProps): ReactNode {
   const { t } = useTranslation();
-  if (!assetId)
+  if (!assetId) {
     return (
       <MessageNotice
         icon="eye-off-outline"
@@ -57,6 +57,7 @@ export function AssetCard({ assetId, onLongPress }: AssetCardProps): ReactNode {
         text={t('errors.asset_not_found')}
       />
     );
+  }
   return <LoadedAssetCard assetId={assetId} onLongPress={onLongPress} />;
 }
 
