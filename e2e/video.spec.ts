@@ -31,11 +31,14 @@ async function readShownFrame(page) {
   const { width, height } = await screenshot.metadata();
   const row = await screenshot
     .extract({ left: 0, top: Math.floor(height / 2), width, height: 1 })
-    .resize(NUMBER_BIT_COUNT, 1, { fit: 'fill', kernel: 'nearest' })
     .greyscale()
     .raw()
     .toBuffer();
-  return [...row].reduce((sum, luma, bit) => sum + (luma > 127 ? 2 ** bit : 0), 0);
+  const stripeLumas = Array.from(
+    { length: NUMBER_BIT_COUNT },
+    (_, bit) => row[Math.floor(((bit + 0.5) * width) / NUMBER_BIT_COUNT)],
+  );
+  return stripeLumas.reduce((sum, luma, bit) => sum + (luma > 127 ? 2 ** bit : 0), 0);
 }
 
 function findFilmstrip(page) {
@@ -187,7 +190,7 @@ test('playback switches to a lower rendition when bandwidth drops', async ({
   bin,
 }) => {
   const video = await encodeVideo('Noise', [
-    ...['-f', 'lavfi', '-i', 'color=gray:size=180x180:rate=2:duration=120,noise=alls=100:allf=t'],
+    ...['-f', 'lavfi', '-i', 'color=gray:size=180x180:rate=2:duration=70,noise=alls=100:allf=t'],
     ...['-s', '720x720', '-preset', 'ultrafast', '-crf', '30'],
   ]);
   const assetId = await bin.addAsset('Noise', video);
@@ -203,6 +206,9 @@ test('playback switches to a lower rendition when bandwidth drops', async ({
     downloadThroughput: 120_000,
     uploadThroughput: -1,
   });
+
+  // Drains the buffered high rendition sooner.
+  await player.evaluate((element: HTMLVideoElement) => (element.playbackRate = 4));
 
   await expect(player).toHaveJSProperty('videoHeight', 360, { timeout: 60_000 });
 });

@@ -4,8 +4,8 @@ import { dragAcross } from '../support/gestures';
 import { captureScreen } from '../support/screenshots';
 
 const CIRCLE = Array.from({ length: 14 }, (_, index) => [
-  0.55 + 0.19 * Math.cos(index / 2),
-  0.3 + 0.14 * Math.sin(index / 2),
+  0.54 + (0.13 + index / 400) * Math.cos(index / 2),
+  0.38 + 0.1 * Math.sin(index / 2),
 ]);
 
 test('editor', async ({ openApp }) => {
@@ -30,10 +30,10 @@ test('editor', async ({ openApp }) => {
   await captureScreen(page, 'editor');
 
   await page.getByRole('radio', { name: 'Crop' }).click();
-  await page.getByRole('radio', { name: '4:3' }).click();
+  await page.getByRole('radio', { name: '1:1' }).click();
   await dragAcross(canvas, [
     [0.5, 0.5],
-    [0.5, 0.42],
+    [0.42, 0.5],
   ]);
   await captureScreen(page, 'editor-crop');
 

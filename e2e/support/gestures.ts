@@ -2,7 +2,8 @@ import type { Locator } from '@playwright/test';
 
 /** Drags through `points`, which are fractions of the size of `target`. */
 export async function dragAcross(target: Locator, points: number[][], steps = 4) {
-  await target.hover();
+  // Waits until nothing covers the target, which may itself ignore pointer events.
+  await target.locator('..').hover({ trial: true });
   const box = await target.boundingBox();
   const { mouse } = target.page();
   const [start, ...rest] = points.map(([x, y]) => [box.x + x * box.width, box.y + y * box.height]);

@@ -78,6 +78,8 @@ function drawPhotoBehind(canvas: SkCanvas, edit: Edit, image: SkImage): void {
   'worklet';
   const paint = Skia.Paint();
   paint.setBlendMode(BlendMode.DstOver);
+  // A softened edge would let the white background show.
+  paint.setAntiAlias(false);
   if (Object.values(edit.adjustments).some((value) => value !== 0)) {
     paint.setColorFilter(Skia.ColorFilter.MakeMatrix(buildColorMatrix(edit.adjustments)));
   }

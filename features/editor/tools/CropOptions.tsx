@@ -28,9 +28,11 @@ export function CropOptions({ editor }: { editor: Editor }): ReactNode {
   const { t } = useTranslation();
   const { edit, settings, dispatch, updateSettings } = editor;
   const outputSize = getOutputSize(edit);
+  const originalAspect = rotateSize(edit.sourceSize, edit.quarterTurns);
+  const otherAspects = ASPECT_PRESETS.filter((aspect) => !hasAspect(originalAspect, aspect));
   const presets = [
-    { label: t('editor.originalAspect'), aspect: rotateSize(edit.sourceSize, edit.quarterTurns) },
-    ...ASPECT_PRESETS.map((aspect) => ({ label: `${aspect.width}:${aspect.height}`, aspect })),
+    { label: t('editor.originalAspect'), aspect: originalAspect },
+    ...otherAspects.map((aspect) => ({ label: `${aspect.width}:${aspect.height}`, aspect })),
   ];
   const selectedPreset = presets.find(
     ({ aspect }) => settings.isAspectLocked && hasAspect(outputSize, aspect),
