@@ -3,7 +3,7 @@ from enum import StrEnum
 from uuid import UUID, uuid4
 
 from sqlalchemy import ForeignKey, Index
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from fieldroom.auth.models import User
 from fieldroom.core.clock import get_utc_now
@@ -70,3 +70,9 @@ class ActivityLog(Base):
     # The second operand of the action, such as the new role.
     detail: Mapped[str | None]
     at: Mapped[datetime] = mapped_column(default=get_utc_now)
+
+    user: Mapped[User] = relationship(lazy="joined", innerjoin=True)
+
+    @property
+    def user_name(self) -> str:
+        return self.user.display_name

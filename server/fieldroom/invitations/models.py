@@ -1,11 +1,13 @@
 from datetime import datetime
+from urllib.parse import urlencode
 from uuid import UUID
 
 from sqlalchemy import ForeignKey
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from fieldroom.auth.models import User
-from fieldroom.organisations.models import OwnedRow
+from fieldroom.core.settings import get_settings
+from fieldroom.organisations.models import Organisation, OwnedRow
 from fieldroom.organisations.permissions import Role
 
 
@@ -17,4 +19,14 @@ class Invitation(OwnedRow):
     # Lower case.
     email: Mapped[str] = mapped_column(index=True)
     role: Mapped[Role]
+    is_mailed: Mapped[bool] = mapped_column(default=False, server_default="false")
     accepted_at: Mapped[datetime | None]
+
+    organisation: Mapped[Organisation] = relationship(lazy="selectin")
+
+    @property
+    def link(self) -> str:
+        """A web URL, because mail clients do not link custom schemes. It grants no access."""
+        return get_settings().build_public_url(
+            f"/join?{urlencode({'label': self.organisation.name})}"
+        )

@@ -16,5 +16,7 @@ class InvitationRead(ApiModel):
     id: UUID
     email: str
     role: Role
+    link: str
+    is_mailed: bool
     created_at: datetime
     accepted_at: datetime | None

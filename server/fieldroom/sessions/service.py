@@ -10,6 +10,7 @@ from fieldroom.organisations.models import Member
 from fieldroom.organisations.permissions import Permission
 from fieldroom.recordings.service import stop_recording
 from fieldroom.sessions.events import publish_session_update, record_session_change
+from fieldroom.sessions.mail import queue_session_mail
 from fieldroom.sessions.models import Session, SessionState
 from fieldroom.sessions.queries import require_live, require_not_ended
 from fieldroom.sessions.schemas import SessionCreate, SessionStarted, SessionUpdate
@@ -27,6 +28,7 @@ async def create_session(db: AsyncSession, member: Member, request: SessionCreat
     )
     db.add(session)
     record_session_change(db, member, session, Action.SESSION_CREATED)
+    await queue_session_mail(db, member, session, "scheduled")
 
 
 async def update_session(
@@ -36,8 +38,9 @@ async def update_session(
     if request.title is not None:
         session.title = request.title
         await rename_channel(db, session.channel_id, request.title)
-    if request.starts_at is not None:
+    if request.starts_at is not None and request.starts_at != session.starts_at:
         session.starts_at = request.starts_at
+        await queue_session_mail(db, member, session, "rescheduled")
     publish_session_update(db, session)
 
 
@@ -45,6 +48,7 @@ async def cancel_session(db: AsyncSession, member: Member, session: Session) -> 
     member.require_ownership(session)
     if session.state is not SessionState.SCHEDULED:
         raise ConflictError("session_already_started", f"Session {session.id} has started.")
+    await queue_session_mail(db, member, session, "cancelled")
     await db.delete(session)
     await db.flush()
     await db.delete(await db.get_one(Channel, session.channel_id))

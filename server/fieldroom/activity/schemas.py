@@ -1,0 +1,17 @@
+from datetime import datetime
+from uuid import UUID
+
+from fieldroom.activity.models import Action
+from fieldroom.core.schemas import ApiModel
+
+
+class ActivityRead(ApiModel):
+    id: UUID
+    org_id: UUID
+    user_id: UUID
+    user_name: str
+    action: Action
+    target_id: UUID
+    target_name: str
+    detail: str | None
+    at: datetime

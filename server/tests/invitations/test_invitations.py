@@ -1,0 +1,40 @@
+from httpx2 import URL
+
+from tests.support.clients import get_problem
+from tests.support.members import post_invitation
+
+
+async def test_link_redirects_to_the_prefilled_add_server_screen(admin, anonymous, api_url):
+    link = (await post_invitation(admin)).json()["link"]
+
+    app_url = URL((await anonymous.get(link)).headers["Location"])
+
+    assert (app_url.scheme, app_url.host) == ("fieldroom", "add-server")
+    assert dict(app_url.params) == {"address": api_url, "label": "Northfield Energy"}
+
+
+async def test_invitation_is_not_mailed_without_an_smtp_server(admin):
+    assert (await post_invitation(admin)).json()["isMailed"] is False
+
+
+async def test_second_invitation_of_one_address_conflicts(admin):
+    await post_invitation(admin, "ada@example.com")
+
+    assert get_problem(await post_invitation(admin, " ADA@example.com ")) == (
+        409,
+        "already_invited",
+    )
+
+
+async def test_invitation_of_a_member_conflicts(admin, field):
+    response = await post_invitation(admin, field.member.user.verified_email)
+
+    assert get_problem(response) == (409, "already_a_member")
+
+
+async def test_revoked_invitation_is_no_longer_listed(admin):
+    invitation = (await post_invitation(admin)).json()
+
+    await admin.delete(f"/invitations/{invitation['id']}")
+
+    assert await admin.list_values("/invitations", "id") == []
