@@ -49,6 +49,15 @@ const config: ExpoConfig = {
     ],
     ['@config-plugins/react-native-webrtc', { cameraPermission, microphonePermission }],
     ['expo-audio', { microphonePermission, enableBackgroundPlayback: false }],
+    [
+      'expo-calendar',
+      {
+        writeOnlyAccess: true,
+        writeOnlyCalendarPermission: 'Fieldroom adds the events that you choose to your calendar.',
+        calendarPermission: 'Fieldroom adds the events that you choose to your calendar.',
+        remindersPermission: false,
+      },
+    ],
     ['expo-camera', { cameraPermission, microphonePermission, barcodeScannerEnabled: false }],
     ['expo-image-picker', { photosPermission, cameraPermission, microphonePermission }],
     [

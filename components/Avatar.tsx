@@ -21,7 +21,7 @@ function getInitials(name: string): string {
 }
 
 export function Avatar({ name, size = 40, outlined }: AvatarProps): ReactNode {
-  const nameHash = [...name].reduce((sum, letter) => sum + letter.charCodeAt(0), 0);
+  const nameHash = [...name].reduce((hash, letter) => (hash * 31 + letter.charCodeAt(0)) % 7, 0);
   const backgroundColor = TINTS[nameHash % TINTS.length];
   const fontSize = Math.max(size * 0.34, 11);
   return (

@@ -27,6 +27,15 @@ export function confirmAction(confirmation: Confirmation): Promise<boolean> {
   return new Promise((resolve) => useConfirmation.setState({ ...confirmation, resolve }, true));
 }
 
+export function confirmDeletion(name: string): Promise<boolean> {
+  return confirmAction({
+    title: t('common.deleteTitle', { name }),
+    message: t('common.deleteMessage'),
+    confirmLabel: t('common.delete'),
+    destructive: true,
+  });
+}
+
 export function confirmDiscard(): Promise<boolean> {
   return confirmAction({
     title: t('common.discardTitle'),

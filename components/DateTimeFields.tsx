@@ -1,50 +1,23 @@
 import dayjs from 'dayjs';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import {
-  DatePickerModal,
-  enGB,
-  registerTranslation,
-  TimePickerModal,
-} from 'react-native-paper-dates';
+import { StyleSheet, View } from 'react-native';
 
-import { CONTROL_HEIGHT, spacing } from '@/constants/theme';
-import { formatDay, formatTime } from '@/lib/format';
+import { formatDay, formatTime, toDayString } from '@/lib/format';
 
-import { FieldFrame } from './FieldFrame';
-import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Button } from './Button';
+import { MonthCalendar } from './MonthCalendar';
+import { PickerField } from './PickerField';
+import { Section } from './Section';
 
-const PICKER_LOCALE = 'en-GB';
-
-registerTranslation(PICKER_LOCALE, enGB);
+const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
+const MINUTES = Array.from({ length: 12 }, (_, index) => index * 5);
 
 interface PickerFieldProps<Value> {
   label: string;
   value: Value;
   error?: string;
   onChange(value: Date): void;
-}
-
-interface PickerButtonProps {
-  label: string;
-  text: string;
-  icon: IconName;
-  error?: string;
-  onPress(): void;
-}
-
-function PickerButton({ label, text, icon, error, onPress }: PickerButtonProps): ReactNode {
-  return (
-    <FieldFrame label={label} error={error}>
-      <Touchable aria-label={`${label}, ${text}`} style={styles.button} onPress={onPress}>
-        <Icon name={icon} size={18} color="onSurfaceVariant" />
-        <Text numberOfLines={1}>{text}</Text>
-      </Touchable>
-    </FieldFrame>
-  );
 }
 
 /** Changes the day of `value` and keeps its time, which is midnight when `value` is null. */
@@ -55,87 +28,110 @@ export function DateField({
   onChange,
 }: PickerFieldProps<Date | null>): ReactNode {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
-
-  function selectDay({ date }: { date?: Date }): void {
-    setIsOpen(false);
-    if (!date) return;
-    onChange(
-      dayjs(date)
-        .startOf('day')
-        .hour(value?.getHours() ?? 0)
-        .minute(value?.getMinutes() ?? 0)
-        .toDate(),
-    );
-  }
-
+  const [browsedMonth, setBrowsedMonth] = useState<string | null>(null);
   return (
-    <>
-      <PickerButton
-        label={label}
-        error={error}
-        icon="calendar-outline"
-        text={value ? formatDay(value) : t('common.chooseDate')}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <DatePickerModal
-          visible
-          mode="single"
-          locale={PICKER_LOCALE}
-          label={label}
-          date={value ?? undefined}
-          startWeekOnMonday
-          allowEditing={false}
-          onChange={selectDay}
-          onConfirm={selectDay}
-          onDismiss={() => setIsOpen(false)}
+    <PickerField
+      label={label}
+      error={error}
+      icon="calendar-outline"
+      text={value ? formatDay(value) : t('common.chooseDate')}
+    >
+      {(closePicker) => (
+        <MonthCalendar
+          month={browsedMonth ?? toDayString(value ?? new Date())}
+          selectedDay={value && toDayString(value)}
+          onChangeMonth={setBrowsedMonth}
+          onSelectDay={(day) => {
+            closePicker();
+            setBrowsedMonth(null);
+            onChange(
+              dayjs(day)
+                .hour(value?.getHours() ?? 0)
+                .minute(value?.getMinutes() ?? 0)
+                .toDate(),
+            );
+          }}
         />
       )}
-    </>
+    </PickerField>
+  );
+}
+
+/** A `DateField` whose value is a day as YYYY-MM-DD. */
+export function DayField({
+  label,
+  value,
+  onChange,
+}: {
+  label: string;
+  value: string | null;
+  onChange(day: string): void;
+}): ReactNode {
+  return (
+    <DateField
+      label={label}
+      value={value ? dayjs(value).toDate() : null}
+      onChange={(date) => onChange(toDayString(date))}
+    />
   );
 }
 
 /** Changes the time of `value` and keeps its day. */
 export function TimeField({ label, value, error, onChange }: PickerFieldProps<Date>): ReactNode {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
+  const time = dayjs(value).startOf('minute');
   return (
-    <>
-      <PickerButton
-        label={label}
-        error={error}
-        icon="time-outline"
-        text={formatTime(value)}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <TimePickerModal
-          visible
-          use24HourClock
-          locale={PICKER_LOCALE}
-          label={label}
-          cancelLabel={t('common.cancel')}
-          confirmLabel={t('common.done')}
-          hours={value.getHours()}
-          minutes={value.getMinutes()}
-          onDismiss={() => setIsOpen(false)}
-          onConfirm={({ hours, minutes }) => {
-            setIsOpen(false);
-            onChange(dayjs(value).hour(hours).minute(minutes).startOf('minute').toDate());
-          }}
-        />
+    <PickerField label={label} error={error} icon="time-outline" text={formatTime(value)}>
+      {(closePicker) => (
+        <>
+          <NumberGrid
+            title={t('common.hour')}
+            options={HOURS}
+            value={time.hour()}
+            onChange={(hour) => onChange(time.hour(hour).toDate())}
+          />
+          <NumberGrid
+            title={t('common.minute')}
+            options={MINUTES}
+            value={time.minute()}
+            onChange={(minute) => onChange(time.minute(minute).toDate())}
+          />
+          <Button label={t('common.useTime', { time: formatTime(value) })} onPress={closePicker} />
+        </>
       )}
-    </>
+    </PickerField>
+  );
+}
+
+interface NumberGridProps {
+  title: string;
+  options: number[];
+  value: number;
+  onChange(value: number): void;
+}
+
+function NumberGrid({ title, options, value, onChange }: NumberGridProps): ReactNode {
+  return (
+    <Section title={title}>
+      <View role="radiogroup" aria-label={title} style={styles.grid}>
+        {options.map((option) => (
+          <Button
+            key={option}
+            pill
+            role="radio"
+            aria-checked={option === value}
+            tone={option === value ? 'primary' : 'plain'}
+            label={String(option).padStart(2, '0')}
+            style={styles.option}
+            onPress={() => onChange(option)}
+          />
+        ))}
+      </View>
+    </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  button: {
-    minHeight: CONTROL_HEIGHT - 4,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-  },
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  option: { width: '16.66%', paddingHorizontal: 0 },
 });

@@ -1,6 +1,7 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { t } from 'i18next';
 import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Linking, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -32,6 +33,11 @@ export function showToast(message: string, action?: Toast['action']): void {
 export function showErrorToast(error: unknown): void {
   void notificationAsync(NotificationFeedbackType.Error);
   showToast(describeError(error));
+}
+
+/** Reports a denied permission and offers the system settings. */
+export function showSettingsToast(message: string): void {
+  showToast(message, { label: t('common.openSettings'), onPress: () => Linking.openSettings() });
 }
 
 function hideToast(): void {

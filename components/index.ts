@@ -5,9 +5,10 @@ export { BrandHero } from './Brand';
 export { Button } from './Button';
 export { Card } from './Card';
 export { Chip, ChipGroup } from './Chip';
-export { confirmAction, ConfirmDialogHost } from './ConfirmDialog';
+export { Columns } from './Columns';
+export { confirmAction, confirmDeletion, ConfirmDialogHost } from './ConfirmDialog';
 export { copyText } from './copyText';
-export { DateField, TimeField } from './DateTimeFields';
+export { DateField, DayField, TimeField } from './DateTimeFields';
 export { ElapsedTimeBadge } from './ElapsedTimeBadge';
 export { EmptyState, ErrorState, PermissionDeniedState } from './EmptyState';
 export { FieldFrame } from './FieldFrame';
@@ -16,8 +17,11 @@ export { Icon, type IconName } from './Icon';
 export { IconButton, IconCircle, ToolButton } from './IconButton';
 export { ChoiceRow, ListRow, SwitchRow } from './ListRow';
 export { LoadingState } from './LoadingState';
+export { MonthCalendar } from './MonthCalendar';
 export { goBack, restartNavigation } from './navigation';
+export { OptionChip } from './OptionChip';
 export { OverlayHeader } from './OverlayHeader';
+export { SelectField } from './PickerField';
 export { ProfileLayout } from './ProfileLayout';
 export { ProgressBar } from './ProgressBar';
 export { QueryPlaceholder, type QueryStatus } from './QueryPlaceholder';
@@ -39,7 +43,7 @@ export {
   lightTheme,
   useColors,
 } from './theme';
-export { showErrorToast, showToast, ToastHost } from './Toast';
+export { showErrorToast, showSettingsToast, showToast, ToastHost } from './Toast';
 export type { Tone } from './tones';
 export { Touchable } from './Touchable';
 export { type MenuAction, useActionMenu } from './useActionMenu';

@@ -27,6 +27,11 @@ export function formatDuration(durationMs: number): string {
   return hours > 0 ? `${hours}:${minutes.padStart(2, '0')}:${seconds}` : `${minutes}:${seconds}`;
 }
 
+/** Returns the day in the device's zone as YYYY-MM-DD. */
+export function toDayString(time: ConfigType): string {
+  return dayjs(time).format('YYYY-MM-DD');
+}
+
 export function formatDay(time: ConfigType): string {
   const day = dayjs(time);
   const today = dayjs();

@@ -64,6 +64,7 @@ export function createFakeDevice() {
     return { uri, source: { width: 400, height: 300, durationMs: null } };
   }
   return {
+    calendar: { addEntry: jest.fn(async () => true) },
     Camera: () => null,
     files,
     gallery: {
@@ -78,6 +79,11 @@ export function createFakeDevice() {
     network: createFakeNetwork(),
     openSqlite: () => sqlite,
     Pager: ({ children }) => children,
+    reminders: {
+      requestAccess: async () => true,
+      scheduleReminder: jest.fn(),
+      cancelReminder: jest.fn(),
+    },
     secureStore: createFakeSecureStore(),
     sharing: { shareFile: jest.fn(), openFile: jest.fn() },
     thumbnails: { createPhotoThumbnail: createThumbnail, createVideoThumbnail: createThumbnail },

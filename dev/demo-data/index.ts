@@ -2,6 +2,7 @@ import type { Backend } from '../backend/backend';
 import { loadChat } from './chat';
 import { loadEdits } from './edits';
 import { loadLibrary } from './library';
+import { loadPlan } from './plan';
 import { loadSessions } from './sessions';
 import { loadTags } from './tags';
 import { loadTeam } from './team';
@@ -14,4 +15,5 @@ export async function loadDemoData(backend: Backend): Promise<void> {
   await loadEdits(team, library);
   await loadSessions(team, library);
   await loadChat(team, library);
+  await loadPlan(team);
 }

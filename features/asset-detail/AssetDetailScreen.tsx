@@ -17,6 +17,7 @@ import {
   useListPadding,
 } from '@/components';
 import { spacing } from '@/constants/theme';
+import { AssetHistorySection } from '@/features/activity';
 import { AssetPlaceholderScreen, useAssetActions, useRouteAsset } from '@/features/assets';
 import { ClipSourceSection, MakeClipButton } from '@/features/clips';
 import { EditButton, VersionBadge, VersionsSection } from '@/features/editor';
@@ -116,6 +117,7 @@ function AssetDetail({ asset }: { asset: LibraryAsset }): ReactNode {
           <VersionsSection asset={asset} />
           <LocationSection asset={asset} canManage={actions.canManage} />
           <DetailsSection asset={asset} />
+          {asset.remote && <AssetHistorySection assetId={asset.id} />}
         </View>
       </ScrollView>
       <OverlayHeader>

@@ -1,7 +1,6 @@
 import { t } from 'i18next';
-import { Linking } from 'react-native';
 
-import { type MenuAction, showToast } from '@/components';
+import { type MenuAction, showSettingsToast, showToast } from '@/components';
 import { formatBytes } from '@/lib/format';
 import { isOnlyCopy } from '@/lib/library/assetFields';
 import { exportOriginal, setKeptOffline } from '@/lib/library/deviceCopies';
@@ -27,10 +26,7 @@ async function saveToGallery(workspace: Workspace, asset: LibraryAsset): Promise
     await gallery.saveFile(await prepareFile(workspace, asset));
     showToast(t('assets.savedToGallery'));
   } else {
-    showToast(t('importing.deniedTitle'), {
-      label: t('common.openSettings'),
-      onPress: () => Linking.openSettings(),
-    });
+    showSettingsToast(t('importing.deniedTitle'));
   }
 }
 

@@ -1,5 +1,4 @@
-import dayjs from 'dayjs';
-
+import { toDayString } from '@/lib/format';
 import type { LibraryAsset } from '@/lib/library/types';
 
 export const COLUMN_COUNT = 3;
@@ -12,7 +11,7 @@ export function buildGridRows(assets: LibraryAsset[], isGroupedByDay: boolean): 
   const rows: GridRow[] = [];
   let currentDay = '';
   for (const asset of assets) {
-    const day = isGroupedByDay ? dayjs(asset.capturedAt).format('YYYY-MM-DD') : '';
+    const day = isGroupedByDay ? toDayString(asset.capturedAt) : '';
     if (day !== currentDay) rows.push({ type: 'day', key: day });
     currentDay = day;
     const lastRow = rows.at(-1);

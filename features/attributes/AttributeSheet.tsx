@@ -4,8 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ChipGroup, FormTextField, Sheet, showErrorToast } from '@/components';
-import { OptionChip } from '@/features/tags';
+import { Button, ChipGroup, FormTextField, OptionChip, Sheet, showErrorToast } from '@/components';
 import { useWorkspace } from '@/features/workspace';
 import { type AttributeRead, createAttribute, deleteAttribute, updateAttribute } from '@/lib/api';
 import { zAttributeType } from '@/lib/api/generated/zod.gen';

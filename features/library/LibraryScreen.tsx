@@ -17,6 +17,7 @@ import { AssetGrid, useAssetList } from '@/features/assets';
 import { StorageTabs, useFolderActions, useFolderTree } from '@/features/folders';
 import { useImport } from '@/features/importing';
 import { FilterChips, useAssetFilter } from '@/features/tags';
+import { MyTasksChip } from '@/features/tasks';
 import { UploadSummaryCard } from '@/features/uploads';
 import { OfflineBanner, useOrganisation, usePreferences, useWorkspace } from '@/features/workspace';
 import { hasCriteria } from '@/lib/library/assetFilter';
@@ -40,7 +41,13 @@ export function LibraryScreen(): ReactNode {
 
   const header = (
     <View style={styles.header}>
-      <StorageTabs value={storage} onChange={(value) => preferences.setState({ storage: value })} />
+      <View style={styles.tabs}>
+        <StorageTabs
+          value={storage}
+          onChange={(value) => preferences.setState({ storage: value })}
+        />
+        <MyTasksChip />
+      </View>
       <ActionCards
         onCapture={() => router.push('/capture')}
         onImport={importing.startImport}
@@ -106,4 +113,5 @@ export function LibraryScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.sm, paddingHorizontal: spacing.page },
+  tabs: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

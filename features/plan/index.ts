@@ -1,1 +1,3 @@
+export { MyTasksScreen } from './MyTasksScreen';
 export { PlanScreen } from './PlanScreen';
+export { useReminderSync } from './reminders';

@@ -13,6 +13,7 @@ import {
 import { ShareLocationRow } from '@/features/location-sharing';
 import {
   useActiveServer,
+  useHasPermission,
   useMembers,
   useOrganisation,
   useUserData,
@@ -27,7 +28,9 @@ export function ProfileScreen(): ReactNode {
   const { auth, userId } = useWorkspace();
   const server = useActiveServer();
   const organisation = useOrganisation();
-  const member = useMembers().data?.find((candidate) => candidate.userId === userId);
+  const isAdmin = useHasPermission('members.manage');
+  const members = useMembers().data;
+  const member = members?.find((candidate) => candidate.userId === userId);
   const unsentCount = useUserData((data) => selectUnsentItems(data.outbox.values()).length);
   const usedBytes = useUserData((data) => sumFileSizes(data.assets.values()));
 
@@ -60,6 +63,21 @@ export function ProfileScreen(): ReactNode {
             value={server?.label}
             onPress={() => router.push('/servers')}
           />
+          {isAdmin && (
+            <>
+              <ListRow
+                icon="people-outline"
+                title={t('members.title')}
+                value={members && String(members.length)}
+                onPress={() => router.push('/members')}
+              />
+              <ListRow
+                icon="folder-open-outline"
+                title={t('members.folderSharing')}
+                onPress={() => router.push('/folder-sharing')}
+              />
+            </>
+          )}
         </Section>
         <Section title={t('profile.thisPhone')}>
           <ShareLocationRow />
@@ -79,6 +97,16 @@ export function ProfileScreen(): ReactNode {
           />
         </Section>
         <Section title={t('profile.account')}>
+          <ListRow
+            icon="checkbox-outline"
+            title={t('tasks.myTasks')}
+            onPress={() => router.push('/my-tasks')}
+          />
+          <ListRow
+            icon="time-outline"
+            title={t('activity.title')}
+            onPress={() => router.push('/activity')}
+          />
           <ListRow
             icon="trash-outline"
             title={t('trash.title')}

@@ -2,9 +2,9 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { Chip, ChipGroup, Screen } from '@/components';
+import { Chip, ChipGroup, OptionChip, Screen } from '@/components';
 import { spacing } from '@/constants/theme';
-import { FilterChips, OptionChip, useAssetFilter } from '@/features/tags';
+import { FilterChips, useAssetFilter } from '@/features/tags';
 import { OfflineBanner, useActiveServer, useWorkspace } from '@/features/workspace';
 import { hasCriteria } from '@/lib/library/assetFilter';
 

@@ -32,7 +32,7 @@ export function TabLayout(): ReactNode {
       label: t('plan.title'),
       icon: 'calendar-outline',
       activeIcon: 'calendar',
-      permission: 'attributes.manage',
+      permission: 'plan.manage',
     },
     {
       route: 'profile',

@@ -10,7 +10,9 @@ import { useOrganisationSync } from '@/features/auth';
 import { MessageBanner } from '@/features/chat';
 import { FolderTreeProvider } from '@/features/folders';
 import { useSharedLocationPings } from '@/features/location-sharing';
+import { useReminderSync } from '@/features/plan';
 import { useSessionNotices } from '@/features/sessions';
+import { useAssignmentNotices } from '@/features/tasks';
 import { useFailureToasts } from '@/features/uploads';
 import {
   useActiveServer,
@@ -25,6 +27,8 @@ import { findIdentity } from '@/lib/workspace/identity';
 function WorkspaceEffects(): ReactNode {
   useOrganisationSync();
   useFailureToasts();
+  useAssignmentNotices();
+  useReminderSync();
   useSessionNotices();
   useSharedLocationPings();
   // Keeps the attributes and the members' names cached for offline use.

@@ -2,15 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, ChipGroup, Section, Sheet } from '@/components';
+import { Button, ChipGroup, DayField, OptionChip, Section, Sheet } from '@/components';
 import { spacing } from '@/constants/theme';
 import { useAttributes } from '@/features/workspace';
 import { zAssetKind } from '@/lib/api/generated/zod.gen';
 import { type AssetFilter, DEFAULT_FILTER, SORT_FIELDS } from '@/lib/library/assetFilter';
 import { withTag } from '@/lib/library/tags';
 
-import { DayField } from './DayField';
-import { OptionChip } from './OptionChip';
 import { describeSortOrder } from './sortLabels';
 import { TagValueList } from './TagValueList';
 

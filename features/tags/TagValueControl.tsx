@@ -5,13 +5,11 @@ import { useForm } from 'react-hook-form';
 import { Platform } from 'react-native';
 import { z } from 'zod';
 
-import { Button, ChipGroup, FormTextField } from '@/components';
+import { Button, ChipGroup, DayField, FormTextField, OptionChip } from '@/components';
 import { MAX_TITLE_LENGTH } from '@/constants/limits';
 import type { AttributeRead } from '@/lib/api';
 import { buildTextSchema } from '@/lib/validation';
 
-import { DayField } from './DayField';
-import { OptionChip } from './OptionChip';
 import { formatTagValue, parseNumber } from './tagValues';
 
 interface TagValueControlProps {

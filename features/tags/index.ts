@@ -1,5 +1,4 @@
 export { FilterChips } from './FilterChips';
-export { OptionChip } from './OptionChip';
 export { TagEditorSheet } from './TagEditorSheet';
 export { TagSection } from './TagSection';
 export { ATTRIBUTE_ICONS } from './tagValues';

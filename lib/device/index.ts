@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { DeviceCalendar } from './calendar';
 import type { CameraComponent } from './camera';
 import type { FileStore } from './files';
 import type { Gallery } from './gallery';
@@ -7,6 +8,7 @@ import type { LocationService } from './location';
 import type { MapProvider } from './map';
 import type { Network } from './network';
 import type { PagerProps } from './pager';
+import type { Reminders } from './reminders';
 import type { SecureStore } from './secureStore';
 import type { Sharing } from './sharing';
 import type { SqliteConnection } from './sqlite';
@@ -17,6 +19,7 @@ import type { WebViewProps } from './webView';
 
 /** Everything that the app needs from the phone. The entry point supplies the implementation. */
 export interface Device {
+  calendar: DeviceCalendar;
   Camera: CameraComponent;
   files: FileStore;
   gallery: Gallery;
@@ -27,6 +30,7 @@ export interface Device {
   network: Network;
   openSqlite(): Promise<SqliteConnection>;
   Pager: ComponentType<PagerProps>;
+  reminders: Reminders;
   secureStore: SecureStore;
   sharing: Sharing;
   thumbnails: ThumbnailGenerator;

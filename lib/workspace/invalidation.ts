@@ -7,6 +7,7 @@ export const LIBRARY_QUERIES: QueryName[] = [
   'getAsset',
   'getPlaybackSources',
   'getProcessingStatus',
+  'listActivity',
   'listAssets',
   'listAssetVersions',
   'listFolderTree',
@@ -37,10 +38,12 @@ export const QUERIES_BY_EVENT: Partial<Record<ServerEvent['type'], QueryName[]>>
   'channel.updated': CHANNEL_QUERIES,
   'chat.message': CHANNEL_QUERIES,
   'chat.message_deleted': CHANNEL_QUERIES,
+  'event.updated': ['listEvents'],
   'folder.updated': LIBRARY_QUERIES,
   'location.removed': ['listPositions'],
   'member.updated': [
     'getMe',
+    'listInvitations',
     'listMembers',
     'listOrganisations',
     ...CHANNEL_QUERIES,
@@ -49,4 +52,5 @@ export const QUERIES_BY_EVENT: Partial<Record<ServerEvent['type'], QueryName[]>>
   'room.presence': SESSION_QUERIES,
   'session.updated': [...SESSION_QUERIES, 'listRecordings', 'listSharedItems'],
   'stream.state': ['getStream', 'listSessions', 'listStreams'],
+  'task.updated': ['listTasks'],
 };

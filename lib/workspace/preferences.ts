@@ -11,6 +11,7 @@ export interface Preferences {
   draftsByChannelId: Partial<Record<string, string>>;
   /** Newest first. */
   recentSearches: string[];
+  remindedSessionIds: string[];
 }
 
 export const DEFAULT_PREFERENCES: Preferences = {
@@ -19,4 +20,5 @@ export const DEFAULT_PREFERENCES: Preferences = {
   lastFolderIds: {},
   draftsByChannelId: {},
   recentSearches: [],
+  remindedSessionIds: [],
 };

@@ -1,3 +1,4 @@
+import activity from './activity.json';
 import assets from './assets.json';
 import assetSharing from './assetSharing.json';
 import attributes from './attributes.json';
@@ -13,6 +14,7 @@ import folders from './folders.json';
 import importing from './importing.json';
 import library from './library.json';
 import map from './map.json';
+import members from './members.json';
 import operations from './operations.json';
 import plan from './plan.json';
 import playback from './playback.json';
@@ -24,12 +26,14 @@ import sessions from './sessions.json';
 import storage from './storage.json';
 import streaming from './streaming.json';
 import tags from './tags.json';
+import tasks from './tasks.json';
 import trash from './trash.json';
 import uploads from './uploads.json';
 
 export const en = {
-  assets,
+  activity,
   assetSharing,
+  assets,
   attributes,
   auth,
   canvas,
@@ -43,6 +47,7 @@ export const en = {
   importing,
   library,
   map,
+  members,
   operations,
   plan,
   playback,
@@ -54,6 +59,7 @@ export const en = {
   storage,
   streaming,
   tags,
+  tasks,
   trash,
   uploads,
 };

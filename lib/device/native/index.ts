@@ -1,4 +1,5 @@
 import type { Device } from '..';
+import { nativeCalendar } from './calendar';
 import { nativeFiles } from './files';
 import { nativeGallery } from './gallery';
 import { keepScreenAwake } from './keepAwake';
@@ -9,6 +10,7 @@ import { NativePager } from './NativePager';
 import { NativeWebView } from './NativeWebView';
 import { nativeNetwork } from './network';
 import { createPhotoThumbnail } from './photoThumbnail';
+import { nativeReminders } from './reminders';
 import { nativeSecureStore } from './secureStore';
 import { nativeSharing } from './sharing';
 import { openSqlite } from './sqlite';
@@ -17,6 +19,7 @@ import { createVideoThumbnail } from './videoThumbnail';
 import { nativeWebRtc } from './webrtc';
 
 export const nativeDevice: Device = {
+  calendar: nativeCalendar,
   Camera: NativeCamera,
   files: nativeFiles,
   gallery: nativeGallery,
@@ -26,6 +29,7 @@ export const nativeDevice: Device = {
   network: nativeNetwork,
   openSqlite,
   Pager: NativePager,
+  reminders: nativeReminders,
   secureStore: nativeSecureStore,
   sharing: nativeSharing,
   thumbnails: { createPhotoThumbnail, createVideoThumbnail },

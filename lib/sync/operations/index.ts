@@ -4,6 +4,7 @@ import { clipHandlers, type ClipOperation } from './clips';
 import { folderHandlers, type FolderOperation } from './folders';
 import { locationHandlers, type LocationOperation } from './locations';
 import { messageHandlers, type MessageOperation } from './messages';
+import { planHandlers, type PlanOperation } from './plan';
 import { sessionHandlers, type SessionOperation } from './sessions';
 import { tagHandlers, type TagOperation } from './tags';
 import { uploadHandlers, type UploadOperation } from './uploads';
@@ -15,6 +16,7 @@ export type Operation =
   | FolderOperation
   | LocationOperation
   | MessageOperation
+  | PlanOperation
   | SessionOperation
   | TagOperation
   | UploadOperation;
@@ -25,6 +27,7 @@ const handlers: OperationHandlers<Operation> = {
   ...folderHandlers,
   ...locationHandlers,
   ...messageHandlers,
+  ...planHandlers,
   ...sessionHandlers,
   ...tagHandlers,
   ...uploadHandlers,

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Chip } from '@/components';
+import { Chip } from './Chip';
 
 interface OptionChipProps {
   label: string;

@@ -1,0 +1,1 @@
+export { FolderSharingScreen as default } from '@/features/members';

@@ -1,0 +1,2 @@
+export { ActivityScreen } from './ActivityScreen';
+export { AssetHistorySection } from './AssetHistorySection';

@@ -1,0 +1,2 @@
+export { FolderSharingScreen } from './FolderSharingScreen';
+export { MembersScreen } from './MembersScreen';

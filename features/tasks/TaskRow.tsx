@@ -1,0 +1,66 @@
+import { selectionAsync } from 'expo-haptics';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Badge, Card, IconButton, ListRow, showErrorToast } from '@/components';
+import { spacing } from '@/constants/theme';
+import { useHasPermission, useMembers, useWorkspace } from '@/features/workspace';
+import type { TaskRead } from '@/lib/api';
+import { formatDay, joinDetails } from '@/lib/format';
+import { isOverdue } from '@/lib/plan/agenda';
+
+import { TaskSheet } from './TaskSheet';
+
+const STATUS_BUTTONS = {
+  open: { icon: 'square-outline', tone: 'neutral', next: 'doing' },
+  doing: { icon: 'hourglass-outline', tone: 'tonal', next: 'done' },
+  done: { icon: 'checkmark', tone: 'inverse', next: 'open' },
+} as const;
+
+export function TaskRow({ task }: { task: TaskRead }): ReactNode {
+  const { t } = useTranslation();
+  const { outbox, userId } = useWorkspace();
+  const canEdit = useHasPermission('plan.manage');
+  const assignee = useMembers().data?.find((member) => member.userId === task.assigneeId);
+  const [isEditing, setIsEditing] = useState(false);
+  const { icon, tone, next } = STATUS_BUTTONS[task.status];
+
+  function advanceStatus(): void {
+    void selectionAsync();
+    outbox.enqueue({ type: 'task.update', task, changes: { status: next } }).catch(showErrorToast);
+  }
+
+  return (
+    <Card style={styles.card}>
+      <IconButton
+        icon={icon}
+        tone={tone}
+        label={t(`tasks.advanceTo.${next}`, { title: task.title })}
+        onPress={advanceStatus}
+      />
+      <ListRow
+        title={task.title}
+        subtitle={joinDetails(
+          t(`tasks.statuses.${task.status}`),
+          task.assigneeId !== userId && (assignee?.displayName ?? t('tasks.unassigned')),
+          task.due && t('tasks.dueOn', { day: formatDay(task.due) }),
+        )}
+        trailing={isOverdue(task) && <Badge tone="warning" label={t('tasks.overdue')} />}
+        style={styles.details}
+        onPress={canEdit ? () => setIsEditing(true) : undefined}
+      />
+      {isEditing && <TaskSheet task={task} onClose={() => setIsEditing(false)} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+  },
+  details: { flex: 1 },
+});

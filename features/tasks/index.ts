@@ -1,0 +1,5 @@
+export { MyTasksChip } from './MyTasksChip';
+export { TaskBoard } from './TaskBoard';
+export { TaskRow } from './TaskRow';
+export { TaskSheet } from './TaskSheet';
+export { useAssignmentNotices, useTasks } from './useTasks';
