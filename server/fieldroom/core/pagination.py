@@ -1,10 +1,11 @@
 import base64
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
+from datetime import UTC, datetime
 from typing import Annotated, Any, Generic, TypeVar
 
 from fastapi import Depends, Query
-from pydantic import Field, TypeAdapter
+from pydantic import AwareDatetime, Field, TypeAdapter
 from pydantic_core import to_json
 from sqlalchemy import ColumnElement, Select, literal, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -22,6 +23,10 @@ SortKey = InstrumentedAttribute[Any] | ColumnElement[Any]
 CURSOR_VALUE_TYPES: dict[type, Any] = {
     str: Annotated[str, WithoutNul],
     int: Annotated[int, Field(ge=-(2**63), lt=2**63)],
+    datetime: Annotated[
+        AwareDatetime,
+        Field(ge=datetime.min.replace(tzinfo=UTC), le=datetime.max.replace(tzinfo=UTC)),
+    ],
 }
 
 

@@ -4,6 +4,7 @@ import pytest
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldroom.core.limits import MAX_JSON_BODY_BYTES
+from fieldroom.core.pagination import encode_cursor
 from tests.support.clients import generate_id, get_problem
 from tests.support.factories import create_folder
 
@@ -61,5 +62,13 @@ async def test_malformed_cursor_is_refused(field, payload):
     cursor = base64.urlsafe_b64encode(payload).decode()
 
     response = await field.get("/folders", params={"cursor": cursor})
+
+    assert get_problem(response) == (422, "invalid_cursor")
+
+
+async def test_cursor_whose_time_overflows_in_utc_is_refused(field):
+    cursor = encode_cursor(["9999-12-31T23:59:59-23:59", generate_id()])
+
+    response = await field.get("/activity", params={"cursor": cursor})
 
     assert get_problem(response) == (422, "invalid_cursor")
