@@ -13,6 +13,7 @@ from fieldroom.core.logs import RequestLogMiddleware, configure_logging
 from fieldroom.core.problems import Problem, register_problem_handlers
 from fieldroom.core.settings import get_settings
 from fieldroom.health.router import API_VERSION
+from fieldroom.metrics.instruments import RequestMetricsMiddleware
 from fieldroom.realtime.hub import hub
 
 
@@ -58,6 +59,7 @@ def create_app() -> FastAPI:
         expose_headers=["Location"],
     )
     app.add_middleware(RequestLogMiddleware)
+    app.add_middleware(RequestMetricsMiddleware)
     # Otherwise each full collection scans every imported module while all sockets wait.
     gc.freeze()
     return app

@@ -1,5 +1,10 @@
 import asyncio
+import os
 import sys
+from collections.abc import Iterator
+from contextlib import contextmanager, nullcontext
+from pathlib import Path
+from tempfile import TemporaryDirectory
 from typing import Annotated
 from uuid import UUID
 
@@ -8,6 +13,7 @@ import uvicorn
 from alembic import command
 from pydantic import ValidationError
 
+from fieldroom.assets.verification import list_originals, verify_original
 from fieldroom.core.database import open_transaction
 from fieldroom.core.jobs import Queue
 from fieldroom.core.limits import MAX_SOCKET_FRAME_BYTES
@@ -15,6 +21,7 @@ from fieldroom.core.problems import build_validation_error
 from fieldroom.core.settings import get_settings
 from fieldroom.invitations.models import Invitation
 from fieldroom.invitations.service import invite_member
+from fieldroom.mail.settings import get_mail_settings
 from fieldroom.migrations import build_alembic_config
 from fieldroom.organisations.models import Organisation
 from fieldroom.organisations.permissions import Role
@@ -30,6 +37,7 @@ def require_valid_settings() -> None:
     """Exit with one line per missing or invalid environment variable."""
     try:
         get_settings()
+        get_mail_settings()
     except ValidationError as error:
         for problem in error.errors():
             name = str(problem["loc"][0])
@@ -38,22 +46,40 @@ def require_valid_settings() -> None:
         sys.exit(1)
 
 
+@contextmanager
+def export_metrics(host: str, port: int) -> Iterator[None]:
+    with TemporaryDirectory(prefix="fieldroom-metrics-") as directory:
+        os.environ["PROMETHEUS_MULTIPROC_DIR"] = directory
+        # prometheus_client reads that variable when it is first imported.
+        from fieldroom.metrics.exporter import start_exporter
+
+        start_exporter(host, port, Path(directory))
+        yield
+
+
 @cli.command("serve")
-def serve_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> None:
+def serve_api(
+    host: str = "127.0.0.1",
+    port: int = 8000,
+    workers: int = 1,
+    metrics_host: str = "127.0.0.1",
+    metrics_port: Annotated[int | None, typer.Option(help="Default: no metrics.")] = None,
+) -> None:
     """Serve the HTTP API and the WebSocket."""
     require_valid_settings()
-    uvicorn.run(
-        "fieldroom.app:create_app",
-        factory=True,
-        host=host,
-        port=port,
-        workers=workers,
-        log_config=None,
-        access_log=False,
-        timeout_graceful_shutdown=10,
-        ws_max_size=MAX_SOCKET_FRAME_BYTES,
-        ws_per_message_deflate=False,
-    )
+    with export_metrics(metrics_host, metrics_port) if metrics_port else nullcontext():
+        uvicorn.run(
+            "fieldroom.app:create_app",
+            factory=True,
+            host=host,
+            port=port,
+            workers=workers,
+            log_config=None,
+            access_log=False,
+            timeout_graceful_shutdown=10,
+            ws_max_size=MAX_SOCKET_FRAME_BYTES,
+            ws_per_message_deflate=False,
+        )
 
 
 @cli.command("worker")
@@ -82,6 +108,20 @@ def create_organisation(name: str, admin_email: Annotated[str, typer.Option()]) 
     except ValidationError as error:
         sys.exit(build_validation_error(error.errors()).detail)
     typer.echo(asyncio.run(insert_organisation(request)))
+
+
+@cli.command("verify-storage")
+def verify_storage() -> None:
+    """Print each missing, altered or unreadable original, and exit with 1 if there is one."""
+    require_valid_settings()
+    originals = asyncio.run(list_originals())
+    damaged_count = 0
+    for original in originals:
+        if (status := verify_original(original)) != "intact":
+            damaged_count += 1
+            typer.echo(f"{status}\t{original.path}\t{','.join(map(str, original.asset_ids))}")
+    typer.echo(f"Originals checked: {len(originals)}. Damaged: {damaged_count}.", err=True)
+    sys.exit(1 if damaged_count else 0)
 
 
 async def insert_organisation(request: OrganisationCreate) -> UUID:

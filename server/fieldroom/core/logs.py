@@ -35,6 +35,10 @@ def configure_logging(level: str) -> None:
         logging.getLogger(name).setLevel(logging.WARNING)
 
 
+def get_route_template(scope: Scope) -> str | None:
+    return getattr(scope.get("route"), "path", None)
+
+
 class RequestLogMiddleware:
     """Logs each request by its route template, so tokens in a path or query are never written."""
 
@@ -49,7 +53,7 @@ class RequestLogMiddleware:
                 logger.info(
                     "request",
                     method=scope["method"],
-                    route=getattr(scope.get("route"), "path", None),
+                    route=get_route_template(scope),
                     status=message["status"],
                     duration_ms=round((time.perf_counter() - start_time) * 1000, 1),
                 )

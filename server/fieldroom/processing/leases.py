@@ -15,6 +15,7 @@ from fieldroom.assets.models import Asset, ProcessingState
 from fieldroom.assets.service import publish_asset_update
 from fieldroom.core.clock import get_utc_now
 from fieldroom.core.database import open_transaction
+from fieldroom.core.outages import suppress_outage
 from fieldroom.media.errors import UnreadableMediaError
 from fieldroom.processing.models import MediaJob, ProcessingFailure, ProcessingStep
 
@@ -92,9 +93,11 @@ def build_job_update(job: MediaJob) -> Update:
 async def renew_lease(job: MediaJob) -> None:
     while True:
         await asyncio.sleep(LEASE_RENEWAL_SECONDS)
-        async with open_transaction() as db:
-            expiry = get_utc_now() + LEASE_DURATION
-            await db.execute(build_job_update(job).values(lease_expires_at=expiry))
+        # If one failure ended the renewals, a second worker would start on the same files.
+        with suppress_outage():
+            async with open_transaction() as db:
+                expiry = get_utc_now() + LEASE_DURATION
+                await db.execute(build_job_update(job).values(lease_expires_at=expiry))
 
 
 async def record_progress(job: MediaJob, progress: float) -> None:

@@ -12,6 +12,8 @@ from fieldroom.auth.tokens import AccessToken, authenticate_user
 from fieldroom.core.clock import get_utc_now
 from fieldroom.core.database import open_transaction
 from fieldroom.core.errors import ApiError, ForbiddenError
+from fieldroom.core.outages import suppress_outage
+from fieldroom.metrics.instruments import OPEN_SOCKETS
 from fieldroom.organisations.dependencies import load_member
 from fieldroom.realtime.connection import Connection
 from fieldroom.realtime.dispatch import dispatch_frame, parse_frame
@@ -38,7 +40,9 @@ async def serve_connection(
 ) -> None:
     await websocket.accept()
     with suppress(WebSocketDisconnect):
-        close_code = await run_connection(websocket, authenticate, dispatch)
+        close_code = CloseCode.RESYNC
+        with suppress_outage():
+            close_code = await run_connection(websocket, authenticate, dispatch)
         # The close frame cannot be written to a client that has stopped reading.
         with suppress(TimeoutError):
             await asyncio.wait_for(websocket.close(close_code), CLOSE_TIMEOUT_SECONDS)
@@ -57,7 +61,7 @@ async def run_connection(
         await websocket.send_text(FrameError.model_validate(error).model_dump_json())
         return CloseCode.FORBIDDEN if isinstance(error, ForbiddenError) else CloseCode.UNAUTHORIZED
 
-    with hub.register_connection(connection):
+    with hub.register_connection(connection), OPEN_SOCKETS.track_inprogress():
         connection.send_event(Ready())
         return await exchange_frames(websocket, connection, dispatch, expires_at)
 
