@@ -12,6 +12,8 @@ interface MediaServerOptions {
   listenHost: string;
 }
 
+const CONFIGURATION_PATH = path.join(SERVER_DIRECTORY, '../deploy/mediamtx.yml');
+
 export const HAS_MEDIA_SERVER = !!findExecutable('mediamtx');
 
 /** The server's settings for reaching MediaMTX. Without them, live video is off. */
@@ -32,7 +34,7 @@ export function startMediaServer({
   host,
   listenHost,
 }: MediaServerOptions): Service {
-  return startService('mediamtx', ['mediamtx', path.join(SERVER_DIRECTORY, 'mediamtx.yml')], {
+  return startService('mediamtx', ['mediamtx', CONFIGURATION_PATH], {
     env: {
       ...process.env,
       MTX_APIADDRESS: `127.0.0.1:${ports.mediaControl}`,

@@ -6,7 +6,6 @@ import secrets
 import socket
 from contextlib import AsyncExitStack
 
-import asyncpg
 import httpx2
 import pytest
 import uvicorn
@@ -18,7 +17,6 @@ from sqlalchemy import make_url
 from fieldroom.app import create_app
 from fieldroom.core.clock import get_utc_now
 from fieldroom.core.database import Base, get_engine, open_transaction
-from fieldroom.core.redis import build_redis_key, get_redis
 from fieldroom.migrations import build_alembic_config
 from fieldroom.organisations.permissions import Role
 from tests.support.clients import create_member_client
@@ -26,6 +24,7 @@ from tests.support.factories import create_folder, create_member, create_organis
 from tests.support.identity_provider import IdentityProvider
 from tests.support.jobs import JobQueue
 from tests.support.sockets import connect_socket
+from tests.support.stores import create_temporary_database, delete_redis_keys
 
 hypothesis_settings.register_profile("seeded", derandomize=True, database=None, deadline=None)
 hypothesis_settings.load_profile("seeded")
@@ -33,14 +32,8 @@ hypothesis_settings.load_profile("seeded")
 
 @pytest.fixture(scope="session")
 async def database_url():
-    server_url = os.environ.get("DATABASE_URL", "postgresql://localhost/postgres")
-    database_name = f"fieldroom_test_{secrets.token_hex(4)}"
-    connection = await asyncpg.connect(server_url, database="postgres")
-    await connection.execute(f"CREATE DATABASE {database_name} TEMPLATE template0 ENCODING 'UTF8'")
-    await connection.execute(f"ALTER DATABASE {database_name} SET synchronous_commit = off")
-    yield make_url(server_url).set(database=database_name).render_as_string(hide_password=False)
-    await connection.execute(f"DROP DATABASE {database_name} WITH (FORCE)")
-    await connection.close()
+    async with create_temporary_database() as url:
+        yield url
 
 
 @pytest.fixture(scope="session")
@@ -95,8 +88,7 @@ async def reset_stores(api_server):
     async with open_transaction() as db:
         for table in reversed(Base.metadata.sorted_tables):
             await db.execute(table.delete())
-    async for key in get_redis().scan_iter(build_redis_key("*"), count=10_000):
-        await get_redis().delete(key)
+    await delete_redis_keys()
 
 
 @pytest.fixture(autouse=True)

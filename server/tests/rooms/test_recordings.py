@@ -1,40 +1,20 @@
 import asyncio
-import subprocess
 from datetime import timedelta
 from pathlib import Path
 
 import pytest
 
 from fieldroom.core.jobs import Queue
-from fieldroom.core.settings import get_settings
 from fieldroom.media.composite import assign_cells
 from fieldroom.media.recorded_parts import TimedMedia
 from fieldroom.organisations.permissions import Role
 from fieldroom.recordings.models import Recording, RecordingState
-from fieldroom.recordings.rendering import list_parts
 from fieldroom.recordings.tasks import reconcile_recordings, requeue_stalled_recordings
 from fieldroom.streams.mediamtx import list_items
 from tests.support.factories import update_rows
-from tests.support.mediamtx import publish_media, wait_until
+from tests.support.mediamtx import publish_media
+from tests.support.recordings import list_colors, wait_for_parts
 from tests.support.rooms import create_stream, send_stream_ping
-
-COLOR_NAMES = ["red", "green", "blue"]
-
-
-async def wait_for_parts(stream, part_count=1):
-    async def has_parts():
-        directories = get_settings().media_directory.glob(f"recordings/*/*/{stream['id']}")
-        return sum(len(list_parts(directory)) for directory in directories) >= part_count
-
-    await wait_until(has_parts)
-
-
-def list_colors(path, crop="iw:ih"):
-    """Return the primary colours that fill the area `crop`, in order of appearance."""
-    output_arguments = ["-vf", f"crop={crop},scale=1:1", "-pix_fmt", "rgb24", "-f", "rawvideo", "-"]
-    data = subprocess.check_output(["ffmpeg", "-v", "error", "-i", path, *output_arguments])
-    names = [COLOR_NAMES[index % 3] for index, value in enumerate(data) if value > 200]
-    return list(dict.fromkeys(names))
 
 
 @pytest.fixture

@@ -8,18 +8,7 @@ from fieldroom.core.database import open_transaction
 from fieldroom.core.settings import get_settings
 
 
-class MemberClient(httpx2.AsyncClient):
-    """An HTTP client that is signed in as `member`."""
-
-    def __init__(self, member, tokens):
-        self.member = member
-        self.tokens = tokens
-        self.auth_headers = {
-            "Authorization": f"Bearer {tokens.access_token}",
-            "X-Org-Id": str(member.org_id),
-        }
-        super().__init__(base_url=get_settings().build_public_url(""), headers=self.auth_headers)
-
+class ApiClient(httpx2.AsyncClient):
     async def get_json(self, path, **params):
         return (await self.get(path, params=params)).raise_for_status().json()
 
@@ -51,6 +40,19 @@ class MemberClient(httpx2.AsyncClient):
         asset_id = response.raise_for_status().json()["id"]
         (await self.send_chunk(asset_id, data)).raise_for_status()
         return asset_id
+
+
+class MemberClient(ApiClient):
+    """An HTTP client that is signed in as `member`."""
+
+    def __init__(self, member, tokens):
+        self.member = member
+        self.tokens = tokens
+        self.auth_headers = {
+            "Authorization": f"Bearer {tokens.access_token}",
+            "X-Org-Id": str(member.org_id),
+        }
+        super().__init__(base_url=get_settings().build_public_url(""), headers=self.auth_headers)
 
 
 async def create_member_client(member):

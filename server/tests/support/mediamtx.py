@@ -10,7 +10,7 @@ from fieldroom.streams import mediamtx
 from fieldroom.streams.settings import get_stream_settings
 from tests.support.processes import find_free_address, kill_process, wait_until
 
-CONFIGURATION_PATH = Path(__file__).parents[2] / "mediamtx.yml"
+CONFIGURATION_PATH = Path(__file__).parents[3] / "deploy/mediamtx.yml"
 
 
 class MediaServer:

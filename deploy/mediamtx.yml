@@ -20,8 +20,9 @@ rtspTransports: [tcp]
 
 webrtcAddress: 127.0.0.1:8889
 # Phones send and receive media here: over UDP, or over TCP on networks that block UDP.
-webrtcLocalUDPAddress: 127.0.0.1:8189
-webrtcLocalTCPAddress: 127.0.0.1:8189
+webrtcLocalUDPAddress: :8189
+webrtcLocalTCPAddress: :8189
+# Set MTX_WEBRTCADDITIONALHOSTS to the name or address at which phones reach that port.
 webrtcIPsFromInterfaces: false
 webrtcAdditionalHosts: [127.0.0.1]
 # A camera can take several seconds to deliver its first frame.
