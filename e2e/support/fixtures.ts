@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import {
   type BrowserContext,
   type BrowserContextOptions,
@@ -11,9 +9,10 @@ import {
 import { SITES } from '@/dev/demo-data/libraryContent';
 import { readIllustration } from '@/dev/demo-data/media';
 import type { Login } from '@/dev/identity/logins';
+import { buildSignedInStorage } from '@/dev/identity/previewStorage';
 import { type ApiMember, signInToApi } from '@/dev/identity/signIn';
 import { addFolder, type MediaFile, uploadAsset, waitUntilProcessed } from '@/dev/libraryApi';
-import { type AssetRead, deleteFolder, listAssets, listOrganisations } from '@/lib/api/generated';
+import { type AssetRead, deleteFolder, listAssets } from '@/lib/api/generated';
 
 import { createUniqueName } from './actions';
 
@@ -43,29 +42,6 @@ const DEFAULT_DEVICE = {
   permissions: ['camera', 'microphone', 'geolocation', 'clipboard-read', 'clipboard-write'],
   geolocation: { latitude: SITES.ridge.lat, longitude: SITES.ridge.lng, accuracy: 4 },
 };
-
-/** The storage of a phone on which `login` has completed sign-in. */
-async function buildSignedInStorage(apiUrl: string, login: Login) {
-  const { client, tokens, orgId, userId } = await signInToApi(apiUrl, login);
-  const organisations = (await listOrganisations({ client })).data.items;
-  const server = {
-    id: randomUUID(),
-    label: 'Head office',
-    baseUrl: apiUrl,
-    lastUsedAt: new Date(),
-    account: { userId, orgId, organisations },
-  };
-  return [
-    {
-      name: 'servers',
-      value: JSON.stringify({
-        version: 1,
-        state: { servers: [server], activeServerId: server.id },
-      }),
-    },
-    { name: `tokens.${server.id}`, value: JSON.stringify(tokens) },
-  ];
-}
 
 export const test = base.extend<Fixtures>({
   apiUrl: process.env.E2E_API_URL,
