@@ -6,6 +6,18 @@ const unusedImports = require('eslint-plugin-unused-imports');
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'e2e/**', 'testing/**'];
 
+// The preview has these, but Hermes does not.
+const BROWSER_GLOBALS = [
+  'crypto',
+  'document',
+  'indexedDB',
+  'localStorage',
+  'location',
+  'MessageEvent',
+  'navigator',
+  'window',
+];
+
 const NO_TOOLING = {
   group: ['@/dev/*', '@/testing/*', '@/e2e/*', '@/bench/*'],
   message: 'Product code must not import development tooling.',
@@ -28,7 +40,10 @@ function restrictImports(files, higherLayers) {
   return {
     files,
     ignores: TEST_FILES,
-    rules: { 'no-restricted-imports': ['error', { patterns }] },
+    rules: {
+      'no-restricted-imports': ['error', { patterns }],
+      'no-restricted-globals': ['error', ...BROWSER_GLOBALS],
+    },
   };
 }
 

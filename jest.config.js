@@ -7,7 +7,6 @@ const TRANSFORMED_PACKAGES = [
   '@rn-primitives',
   '@shopify',
   'standard-navigation',
-  'color',
   'mime',
   'pretendard-std',
 ];

@@ -38,8 +38,9 @@ async def add_rows_and_count_queries(admin, scene):
 async def test_query_count_of_each_list_is_independent_of_its_rows(admin, field, create_client):
     scene = await create_scene(owner=admin, admin=admin, colleague=field)
     expected_counts = await add_rows_and_count_queries(admin, scene)
-    await ACTIONS["revoke invitation"](admin, scene)
-    await ACTIONS["invite member"](admin, scene)
+    # These free the attribute name and the email address for a second scene.
+    for name in ("rename attribute", "revoke invitation", "invite member"):
+        await ACTIONS[name](admin, scene)
 
     larger_scene = await create_scene(
         owner=await create_client(Role.HOST), admin=admin, colleague=admin
