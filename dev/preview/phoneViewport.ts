@@ -5,3 +5,9 @@ if (window.visualViewport) {
     height: { get: () => document.body.clientHeight },
   });
 }
+
+// A browser scrolls a focused field into view, which displaces a sheet that is still sliding in.
+const { focus } = HTMLElement.prototype;
+HTMLElement.prototype.focus = function focusWithoutScrolling(options) {
+  focus.call(this, { ...options, preventScroll: true });
+};
