@@ -62,7 +62,7 @@ export function ImportSheet({ files, folderId, onClose }: ImportSheetProps): Rea
       >
         {failures.map(({ file, error }) => (
           <ListRow
-            key={file.uri}
+            key={file.id}
             icon="alert-circle-outline"
             title={file.fileName}
             subtitle={describeError(error)}

@@ -17,7 +17,7 @@ interface ImportOptions {
   onProgress(fileCount: number): void;
 }
 
-/** Imports one file at a time. A refused file does not stop the others. */
+/** Imports one file at a time. An unreadable or refused file does not stop the others. */
 export async function importFiles(
   workspace: Workspace,
   files: PickedFile[],
@@ -25,12 +25,13 @@ export async function importFiles(
 ): Promise<ImportFailure[]> {
   const failures: ImportFailure[] = [];
   for (const [index, file] of files.entries()) {
-    const location = deviceLocation ?? file.location;
     const locationSource = deviceLocation ? 'device' : 'embedded';
     try {
+      const original = await file.readOriginal();
+      const location = deviceLocation ?? original.location;
       await addAsset(
         workspace,
-        { ...file, location, locationSource, isCaptureTimeEstimated: true },
+        { ...file, uri: original.uri, location, locationSource, isCaptureTimeEstimated: true },
         destination,
       );
     } catch (error) {

@@ -5,13 +5,17 @@ import {
 } from 'expo-image-picker';
 
 import type { Gallery, GalleryItem } from '@/lib/device/gallery';
+import { AppError } from '@/lib/errors';
 import type { NewAsset } from '@/lib/library/addAsset';
 import { SUPPORTED_MIME_TYPES } from '@/lib/library/fileTypes';
 
 import { readExifLocation, readExifTime } from './exif';
 
 /** `location` and `capturedAt` are the file's own, as far as the phone can read them. */
-export type PickedFile = Pick<NewAsset, 'uri' | 'fileName' | 'mime' | 'capturedAt' | 'location'>;
+export interface PickedFile extends Pick<NewAsset, 'fileName' | 'mime' | 'capturedAt'> {
+  id: string;
+  readOriginal(): Promise<Pick<NewAsset, 'uri' | 'location'>>;
+}
 
 export async function pickWithSystemPicker(): Promise<PickedFile[]> {
   const { assets } = await launchImageLibraryAsync({
@@ -24,30 +28,32 @@ export async function pickWithSystemPicker(): Promise<PickedFile[]> {
     shouldDownloadFromNetwork: true,
   });
   return (assets ?? []).map(({ uri, fileName, mimeType, exif }) => ({
-    uri,
+    id: uri,
     fileName: fileName ?? uri.slice(uri.lastIndexOf('/') + 1),
     mime: mimeType,
     capturedAt: readExifTime(exif),
-    location: readExifLocation(exif),
+    readOriginal: async () => ({ uri, location: readExifLocation(exif) }),
   }));
 }
 
 export async function pickDocuments(): Promise<PickedFile[]> {
   const { assets } = await getDocumentAsync({ type: SUPPORTED_MIME_TYPES, multiple: true });
   return (assets ?? []).map(({ uri, name, mimeType }) => ({
-    uri,
+    id: uri,
     fileName: name,
     mime: mimeType,
-    location: null,
+    readOriginal: async () => ({ uri, location: null }),
   }));
 }
 
-export function readGalleryItems(gallery: Gallery, items: GalleryItem[]): Promise<PickedFile[]> {
-  return Promise.all(
-    items.map(async ({ id, fileName, createdAt }) => ({
-      ...(await gallery.readOriginal(id)),
-      fileName,
-      capturedAt: createdAt ? new Date(createdAt) : undefined,
-    })),
-  );
+export function toPickedFiles(gallery: Gallery, items: GalleryItem[]): PickedFile[] {
+  return items.map(({ id, fileName, createdAt }) => ({
+    id,
+    fileName,
+    capturedAt: createdAt ? new Date(createdAt) : undefined,
+    readOriginal: () =>
+      gallery
+        .readOriginal(id)
+        .catch((cause: unknown) => Promise.reject(new AppError('file_missing', { cause }))),
+  }));
 }

@@ -43,6 +43,26 @@ it("never substitutes the device's position for a missing one", async () => {
   expect([...phone.server.assets.values()]).toMatchObject([{ lat: null }]);
 });
 
+it('imports the other items when one is unreadable', async () => {
+  const { files, gallery } = phone.device;
+  const fileNames = ['deleted.jpg', 'readable.jpg'];
+  const uri = await files.writeTemporaryFile('readable.jpg', Buffer.from('original'));
+  gallery.listItems.mockResolvedValue(
+    fileNames.map((fileName) => ({ id: fileName, fileName, createdAt: null, durationMs: null })),
+  );
+  gallery.readOriginal
+    .mockRejectedValueOnce(new Error('ENOENT'))
+    .mockResolvedValueOnce({ uri, location: null });
+  await openGallery();
+
+  for (const name of fileNames) fireEvent.press(screen.getByRole('checkbox', { name }));
+  await pressButton('Continue with 2 items');
+  await pressButton('Import');
+
+  expect([...phone.server.assets.values()]).toMatchObject([{ fileName: 'readable.jpg' }]);
+  expect(screen.getByText('The file is no longer on this phone.')).toBeOnTheScreen();
+});
+
 it('offers the settings when photo access is denied', async () => {
   phone.device.gallery.requestAccess.mockResolvedValue(false);
 

@@ -2,12 +2,12 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
-import { PermissionDeniedState, Sheet, showErrorToast, useActionMenu } from '@/components';
+import { PermissionDeniedState, Sheet, useActionMenu } from '@/components';
 import { useDevice } from '@/lib/device/DeviceContext';
 
 import { GalleryPicker } from './GalleryPicker';
 import { ImportSheet } from './ImportSheet';
-import { pickDocuments, type PickedFile, pickWithSystemPicker, readGalleryItems } from './pickers';
+import { pickDocuments, type PickedFile, pickWithSystemPicker, toPickedFiles } from './pickers';
 
 /** The import flow: choose a source, pick files, then confirm the folder and the location. */
 export function useImport(folderId?: string): { sheet: ReactNode; startImport(): void } {
@@ -29,7 +29,7 @@ export function useImport(folderId?: string): { sheet: ReactNode; startImport():
     } else if (await gallery.requestAccess('read')) {
       setSheet(
         <GalleryPicker
-          onPick={(items) => readGalleryItems(gallery, items).then(reviewFiles, showErrorToast)}
+          onPick={(items) => reviewFiles(toPickedFiles(gallery, items))}
           onClose={closeSheet}
         />,
       );
