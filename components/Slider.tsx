@@ -15,7 +15,8 @@ export function Slider({
   return (
     <NativeSlider
       aria-label={label}
-      aria-valuenow={props.value}
+      // The native prop is an integer.
+      aria-valuenow={Math.round(props.value ?? 0)}
       tapToSeek
       minimumTrackTintColor={colors.onSurface}
       maximumTrackTintColor={colors.outline}

@@ -34,7 +34,7 @@ export function useScrubGesture(
   { timeline, range, onSeek, onRangeChange }: Scrubbing,
   trackWidth: number,
 ): PanGesture {
-  const target = useSharedValue<DragTarget>({ mark: null, offset: 0 });
+  const target = useSharedValue<DragTarget | null>(null);
 
   function findTarget(trackX: number): DragTarget {
     const inOffset = trackX - timeline.getFraction(range.inFrame) * trackWidth;
@@ -62,5 +62,10 @@ export function useScrubGesture(
       if (touched.mark) onSeek(range[touched.mark]);
       else moveTarget(touched, x - HANDLE_WIDTH);
     })
-    .onUpdate(({ x }) => moveTarget(target.get(), x - HANDLE_WIDTH));
+    .onUpdate(({ x }) => {
+      // `target.set` is asynchronous on the JavaScript thread, so the first updates can read null.
+      const dragged = target.get();
+      if (dragged) moveTarget(dragged, x - HANDLE_WIDTH);
+    })
+    .onFinalize(() => target.set(null));
 }

@@ -42,7 +42,7 @@ export function NativeWebView({
       overScrollMode="never"
       setBuiltInZoomControls={false}
       style={styles.webView}
-      onShouldStartLoadWithRequest={(request) => request.url === url}
+      onShouldStartLoadWithRequest={(request) => request.url === new URL(url).href}
       onLoad={() => {
         webViewRef.current?.injectJavaScript(FORWARD_MESSAGES_SCRIPT);
         onLoad();

@@ -2,6 +2,11 @@ import { Asset, AssetField, MediaType, Query, requestPermissionsAsync } from 'ex
 
 import type { Gallery } from '../gallery';
 
+/** Android derives the MIME type from the URI, and finds none if it has these characters. */
+function encodePunctuation(uri: string): string {
+  return uri.replace(/[!$&'+,;=@~]/g, (character) => `%${character.charCodeAt(0).toString(16)}`);
+}
+
 export const nativeGallery: Gallery = {
   async requestAccess(mode) {
     const permission = await requestPermissionsAsync(mode === 'write', ['photo', 'video']);
@@ -35,6 +40,6 @@ export const nativeGallery: Gallery = {
   },
 
   async saveFile(uri) {
-    await Asset.create(uri);
+    await Asset.create(encodePunctuation(uri));
   },
 };
