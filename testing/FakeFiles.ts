@@ -24,6 +24,7 @@ export class FakeFiles implements FileStore {
   copyToTemporaryFile = (sourceUri, fileName) =>
     this.writeTemporaryFile(fileName, this.readUri(sourceUri));
   downloadFile = (url, fileName) => this.writeTemporaryFile(fileName, Buffer.from(url));
+  deleteExpiredTemporaryFiles = jest.fn();
   getFreeBytes = async () => 2 ** 34;
 
   storeFile = async (sourceUri, path) => {

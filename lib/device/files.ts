@@ -16,5 +16,7 @@ export interface FileStore {
   copyToTemporaryFile(sourceUri: string, fileName: string): Promise<string>;
   /** Returns the URI of a temporary file that holds the response. Rejects unless it is a 2xx. */
   downloadFile(url: string, fileName: string, headers: Record<string, string>): Promise<string>;
+  /** Deletes the temporary files that are over a day old, except those in `retainedUris`. */
+  deleteExpiredTemporaryFiles(retainedUris: string[]): Promise<void>;
   getFreeBytes(): Promise<number>;
 }

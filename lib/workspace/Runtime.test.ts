@@ -30,6 +30,18 @@ it('restores the cache at a cold start without network a month later', async () 
   expect(listCachedData()).toMatchObject([{ items: [{ name: 'Site' }] }]);
 });
 
+it("retains the source file of an inactive server's asset in the cleanup at launch", async () => {
+  const { files } = phone.device;
+  jest.spyOn(files, 'storeFile').mockRejectedValue(new Error('ENOSPC'));
+  await Promise.allSettled([phone.addPhoto()]);
+  const [sourceUri] = files.temporaryFiles.keys();
+  await phone.signIn(new FakeLibraryServer());
+
+  await phone.restart();
+
+  expect(files.deleteExpiredTemporaryFiles).toHaveBeenLastCalledWith([sourceUri]);
+});
+
 it('forgets cached data once the server refuses it', async () => {
   await fetchFolders();
   phone.server.addRoute('GET /folder-tree', () => refuse(403, 'not_a_member'));

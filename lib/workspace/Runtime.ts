@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import { createStore } from 'zustand/vanilla';
 
 import type { Device } from '@/lib/device';
+import { cleanTemporaryFiles } from '@/lib/library/temporaryFiles';
 import { SerialQueue } from '@/lib/SerialQueue';
 import { Database } from '@/lib/storage/Database';
 import { openPersistedStore } from '@/lib/storage/persistedStore';
@@ -31,6 +32,8 @@ export class Runtime {
       device.openSqlite().then(Database.open),
       ServerRegistry.open(device.secureStore),
     ]);
+    // A failed cleanup is repeated at the next launch.
+    void Promise.allSettled([cleanTemporaryFiles(database, device.files)]);
     const runtime = new Runtime(device, database, servers);
     await runtime.updateWorkspace();
     servers.store.subscribe(() => void runtime.updateWorkspace());

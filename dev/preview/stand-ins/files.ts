@@ -49,6 +49,8 @@ export async function openBrowserFiles(): Promise<FileStore> {
       createTemporaryUri(await fetchBlob(sourceUri), fileName),
     downloadFile: async (url, fileName, headers) =>
       createTemporaryUri(await fetchBlob(url, headers), fileName),
+    // The browser revokes object URLs when the page unloads.
+    deleteExpiredTemporaryFiles: () => Promise.resolve(),
     async getFreeBytes() {
       const { quota = 0, usage = 0 } = await navigator.storage.estimate();
       return quota - usage;

@@ -1,7 +1,7 @@
-import { randomUUID } from 'expo-crypto';
-import { File, Paths, UploadType } from 'expo-file-system';
+import { UploadType } from 'expo-file-system';
 
 import type { Network } from '../network';
+import { createTemporaryFile } from './files';
 import { watchNetworkState } from './networkState';
 
 export const nativeNetwork: Network = {
@@ -10,9 +10,9 @@ export const nativeNetwork: Network = {
 
   // A native upload avoids base64 encoding, and iOS finishes it while the app is suspended.
   async postForm({ url, headers, fields, file, signal }) {
-    const temporaryFile = new File(Paths.cache, `chunk-${randomUUID()}`);
-    temporaryFile.write(file.bytes);
+    const temporaryFile = createTemporaryFile('chunk');
     try {
+      temporaryFile.write(file.bytes);
       return await temporaryFile.upload(url, {
         uploadType: UploadType.MULTIPART,
         fieldName: file.fieldName,
@@ -22,7 +22,7 @@ export const nativeNetwork: Network = {
         signal,
       });
     } finally {
-      temporaryFile.delete();
+      temporaryFile.parentDirectory.delete();
     }
   },
 };

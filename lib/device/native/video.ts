@@ -1,7 +1,9 @@
+import { File } from 'expo-file-system';
 import { createVideoPlayer, type SourceLoadEventPayload } from 'expo-video';
 import { getThumbnailAsync } from 'expo-video-thumbnails';
 import { Platform } from 'react-native';
 
+import type { Thumbnail } from '../thumbnails';
 import type { VideoDecoder } from '../video';
 import { createPhotoThumbnail } from './photoThumbnail';
 
@@ -25,6 +27,15 @@ export async function loadVideoMetadata(uri: string): Promise<SourceLoadEventPay
   }
 }
 
+export async function createFrameThumbnail(uri: string, seconds: number): Promise<Thumbnail> {
+  const fullSizeFrame = await getThumbnailAsync(uri, { time: Math.round(seconds * 1000) });
+  try {
+    return await createPhotoThumbnail(fullSizeFrame.uri);
+  } finally {
+    new File(fullSizeFrame.uri).delete();
+  }
+}
+
 export const nativeVideo: VideoDecoder = {
   canPlayFormat({ mime, videoCodec, isHdr }) {
     if (Platform.OS === 'ios') {
@@ -41,8 +52,5 @@ export const nativeVideo: VideoDecoder = {
     return { fps: frameRate > 0 ? frameRate : ASSUMED_FPS, durationSeconds: metadata.duration };
   },
 
-  async extractFrame(uri, seconds) {
-    const frame = await getThumbnailAsync(uri, { time: Math.round(seconds * 1000) });
-    return (await createPhotoThumbnail(frame.uri)).uri;
-  },
+  extractFrame: async (uri, seconds) => (await createFrameThumbnail(uri, seconds)).uri,
 };
