@@ -17,7 +17,7 @@ START_AT_BEGINNING_TAG = "#EXT-X-START:TIME-OFFSET=0\n"
 HlsFileName = Annotated[str, fastapi.Path(pattern=r"^[A-Za-z0-9_-]{1,64}\.(m3u8|ts)$")]
 
 
-async def build_hls_response(request: Request, path: Path, *, is_live: bool = False) -> Response:
+async def build_hls_response(request: Request, path: Path) -> Response:
     """Serve the playlist or segment at `path`, whose directory ffmpeg may still be writing."""
     try:
         if path.suffix == ".ts":
@@ -28,7 +28,6 @@ async def build_hls_response(request: Request, path: Path, *, is_live: bool = Fa
             playlist = await file.read()
     except FileNotFoundError as error:
         raise NotFoundError("hls_file", path.name) from error
-    if not is_live:
-        # Players would start an unfinished playlist at its end.
-        playlist = playlist.replace(PLAYLIST_HEADER, PLAYLIST_HEADER + START_AT_BEGINNING_TAG)
+    # Players would start an unfinished playlist at its end.
+    playlist = playlist.replace(PLAYLIST_HEADER, PLAYLIST_HEADER + START_AT_BEGINNING_TAG)
     return Response(playlist, media_type=PLAYLIST_MIME, headers=FILE_HEADERS)

@@ -12,13 +12,8 @@ from fieldroom.core.storage import locate_asset_files
 from fieldroom.organisations.dependencies import CurrentMember
 from fieldroom.playback.responses import HlsFileName, build_hls_response
 from fieldroom.playback.schemas import FrameTimestamps, PlaybackSources
-from fieldroom.playback.service import (
-    ROUTE_PREFIX,
-    find_playback_url,
-    read_video_info,
-    require_video,
-)
-from fieldroom.playback.tokens import PlaybackClaims, PlaybackMember, build_signed_url
+from fieldroom.playback.service import find_playback_url, read_video_info, require_video
+from fieldroom.playback.tokens import PlaybackClaims, PlaybackMember, PlaybackToken
 from fieldroom.processing.models import MediaJob, ProcessingStep
 
 router = APIRouter(tags=["playback"])
@@ -44,7 +39,7 @@ async def get_playback_sources(
     return PlaybackSources(
         playback_url=find_playback_url(member, asset),
         is_transcode_finished=transcode is not None and transcode.state is ProcessingState.DONE,
-        original_url=build_signed_url(ROUTE_PREFIX, member, asset.id, "original"),
+        original_url=PlaybackToken.build_url(member, asset.id, "original"),
         mime=asset.mime,
         video_codec=video.codec,
         is_hdr=video.is_hdr,
@@ -64,7 +59,7 @@ async def get_frame_timestamps(
     )
 
 
-@router.get(ROUTE_PREFIX + "/{token}/original", response_class=FileResponse)
+@router.get(PlaybackToken.route_prefix + "/{token}/original", response_class=FileResponse)
 async def stream_original(
     db: Database, member: PlaybackMember, claims: PlaybackClaims, request: Request
 ) -> Response:
@@ -72,7 +67,7 @@ async def stream_original(
     return build_file_response(request, require_original(asset), mime=asset.mime, etag=asset.id.hex)
 
 
-@router.get(ROUTE_PREFIX + "/{token}/{file_name}", response_class=FileResponse)
+@router.get(PlaybackToken.route_prefix + "/{token}/{file_name}", response_class=FileResponse)
 async def download_hls_file(
     db: Database,
     member: PlaybackMember,

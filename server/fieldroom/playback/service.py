@@ -10,15 +10,13 @@ from fieldroom.media.video_index import load_video_info
 from fieldroom.media.videos import VideoInfo
 from fieldroom.organisations.models import Member
 from fieldroom.playback.schemas import AssetDetail
-from fieldroom.playback.tokens import build_signed_url
-
-ROUTE_PREFIX = "/playback"
+from fieldroom.playback.tokens import PlaybackToken
 
 
 def find_playback_url(member: Member, asset: Asset) -> str | None:
     if not (locate_asset_files(asset.file_key).hls / MASTER_PLAYLIST_NAME).exists():
         return None
-    return build_signed_url(ROUTE_PREFIX, member, asset.id, MASTER_PLAYLIST_NAME)
+    return PlaybackToken.build_url(member, asset.id, MASTER_PLAYLIST_NAME)
 
 
 def build_asset_detail(member: Member, asset: Asset) -> AssetDetail:

@@ -1,7 +1,7 @@
 """Signed URLs for players, which drop headers and cannot refresh an access token."""
 
 from datetime import timedelta
-from typing import Annotated
+from typing import Annotated, ClassVar
 from uuid import UUID
 
 from fastapi import Depends
@@ -18,16 +18,17 @@ class PlaybackToken(SignedToken):
 
     audience = "playback"
     lifetime = timedelta(hours=12)
+    route_prefix: ClassVar[str] = "/playback"
 
     org_id: UUID
     user_id: UUID
     resource_id: UUID
 
-
-def build_signed_url(route_prefix: str, member: Member, resource_id: UUID, file_name: str) -> str:
-    """Return the URL of `<route_prefix>/<token>/<file_name>`. Relative URLs inherit the token."""
-    token = PlaybackToken(org_id=member.org_id, user_id=member.user_id, resource_id=resource_id)
-    return get_settings().build_public_url(f"{route_prefix}/{token.encode()}/{file_name}")
+    @classmethod
+    def build_url(cls, member: Member, resource_id: UUID, file_name: str) -> str:
+        """Return the URL `<route_prefix>/<token>/<file_name>`. Relative URLs inherit the token."""
+        token = cls(org_id=member.org_id, user_id=member.user_id, resource_id=resource_id)
+        return get_settings().build_public_url(f"{cls.route_prefix}/{token.encode()}/{file_name}")
 
 
 async def decode_path_token(token: str) -> PlaybackToken:

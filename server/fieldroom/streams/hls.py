@@ -4,7 +4,6 @@ import asyncio
 from datetime import timedelta
 from pathlib import Path
 from typing import Annotated
-from uuid import UUID
 
 import aiofiles
 from fastapi import APIRouter, Depends, Response
@@ -12,16 +11,15 @@ from fastapi import APIRouter, Depends, Response
 from fieldroom.core.database import open_transaction
 from fieldroom.core.errors import NotFoundError, UnavailableError
 from fieldroom.core.redis import build_redis_key, get_redis
-from fieldroom.core.settings import get_settings
-from fieldroom.core.tokens import SignedToken
 from fieldroom.media.live_hls import build_live_master_playlist
+from fieldroom.playback.responses import PLAYLIST_MIME, SEGMENT_MIME
+from fieldroom.playback.tokens import PlaybackToken
 from fieldroom.streams.hls_viewers import refresh_hls_viewer
 from fieldroom.streams.models import Stream
 from fieldroom.streams.service import get_watchable_stream
 from fieldroom.streams.tasks import transcode_live_stream
 from fieldroom.streams.transcoder import create_transcoder_lease, locate_hls_directory
 
-PLAYLIST_MIME = "application/vnd.apple.mpegurl"
 LIVE_HEADERS = {"Cache-Control": "no-store"}
 PLAYLIST_TIMEOUT_SECONDS = 15
 PLAYLIST_POLL_INTERVAL_SECONDS = 0.1
@@ -32,24 +30,18 @@ MIN_SEGMENT_COUNT = 5
 router = APIRouter(prefix="/hls/{token}", include_in_schema=False)
 
 
-class LivePlaybackToken(SignedToken):
+class LivePlaybackToken(PlaybackToken):
+    """Has its own audience, since a client can give a stream the ID of an asset."""
+
     audience = "live-playback"
-    lifetime = timedelta(hours=12)
-
-    stream_id: UUID
-    user_id: UUID
-
-
-def build_hls_url(stream: Stream, user_id: UUID) -> str:
-    token = LivePlaybackToken(stream_id=stream.id, user_id=user_id).encode()
-    return get_settings().build_public_url(f"/streams/hls/{token}")
+    route_prefix = "/streams/hls"
 
 
 async def register_viewer(token: str) -> Stream:
     """Authorise the request, count its viewer and make sure that a transcoder runs."""
     claims = LivePlaybackToken.decode(token)
     async with open_transaction() as db:
-        stream = await get_watchable_stream(db, claims.user_id, claims.stream_id)
+        stream = await get_watchable_stream(db, claims.user_id, claims.resource_id)
     await refresh_hls_viewer(stream.id, claims.user_id)
     if not await create_transcoder_lease(stream.id).locked():
         enqueued_key = build_redis_key("hls-enqueued", stream.id)
@@ -105,4 +97,4 @@ async def get_live_segment(stream: WatchedStream, rendition: int, sequence: int)
     segment = await read_live_file(locate_hls_directory(stream.id) / f"{rendition}-{sequence}.ts")
     if not segment:
         raise NotFoundError("segment", sequence)
-    return Response(segment, media_type="video/mp2t", headers=LIVE_HEADERS)
+    return Response(segment, media_type=SEGMENT_MIME, headers=LIVE_HEADERS)

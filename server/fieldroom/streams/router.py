@@ -20,13 +20,12 @@ router.include_router(signalling.router)
 
 
 def serialize_stream(member: Member, stream: Stream) -> StreamRead:
-    hls_url = hls.build_hls_url(stream, member.user_id)
     return StreamRead(
         **dict(StreamSummary.model_validate(stream)),
         ingest_url=signalling.build_signalling_url(stream, "whip"),
         whep_url=signalling.build_signalling_url(stream, "whep"),
-        playback_url=f"{hls_url}/master.m3u8",
-        audio_playback_url=f"{hls_url}/audio.m3u8",
+        playback_url=hls.LivePlaybackToken.build_url(member, stream.id, "master.m3u8"),
+        audio_playback_url=hls.LivePlaybackToken.build_url(member, stream.id, "audio.m3u8"),
     )
 
 
