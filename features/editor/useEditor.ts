@@ -4,8 +4,9 @@ import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 
 import { spacing } from '@/constants/theme';
+import type { Point } from '@/lib/point';
 
-import { fitRegion, type Point, type Projection, type Size, toRect } from './model/geometry';
+import { fitRegion, type Projection, type Size, toRect } from './model/geometry';
 import {
   type EditHistory,
   EMPTY_HISTORY,

@@ -1,16 +1,14 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, {
-  clamp,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-const MAX_SCALE = 6;
-const DOUBLE_TAP_SCALE = 2.5;
+import type { Point } from '@/lib/point';
+import { applyPinch, NO_ZOOM, type Zoom } from '@/lib/zoom';
+
+const MAX_ZOOM_FACTOR = 6;
+const DOUBLE_TAP_ZOOM_FACTOR = 2.5;
 
 interface ZoomableViewProps {
   /** Panning is enabled only while zoomed, which leaves swipes to the parent list. */
@@ -25,57 +23,37 @@ export function ZoomableView({
   children,
 }: PropsWithChildren<ZoomableViewProps>): ReactNode {
   const { width, height } = useWindowDimensions();
-  const view = useSharedValue({ scale: 1, x: 0, y: 0 });
+  const zoom = useSharedValue(NO_ZOOM);
 
-  function constrainView(
-    scale: number,
-    x: number,
-    y: number,
-  ): { scale: number; x: number; y: number } {
+  function computeZoom(scaleChange: number, focus: Point, previousFocus: Point): Zoom {
     'worklet';
-    const maxX = (width * (scale - 1)) / 2;
-    const maxY = (height * (scale - 1)) / 2;
-    return { scale, x: clamp(x, -maxX, maxX), y: clamp(y, -maxY, maxY) };
-  }
-
-  /** Keeps the content under the focal point where it is. */
-  function zoomAround(
-    targetScale: number,
-    focalX: number,
-    focalY: number,
-  ): ReturnType<typeof constrainView> {
-    'worklet';
-    const { scale, x, y } = view.get();
-    const nextScale = clamp(targetScale, 1, MAX_SCALE);
-    const growth = nextScale / scale - 1;
-    return constrainView(
-      nextScale,
-      x - (focalX - width / 2 - x) * growth,
-      y - (focalY - height / 2 - y) * growth,
-    );
+    const viewCenter = { x: width / 2, y: height / 2 };
+    const change = { scaleChange, focus, previousFocus };
+    return applyPinch(zoom.get(), viewCenter, change, MAX_ZOOM_FACTOR);
   }
 
   const pinch = Gesture.Pinch()
-    .onChange(({ scaleChange, focalX, focalY }) =>
-      view.set(zoomAround(view.get().scale * scaleChange, focalX, focalY)),
-    )
-    .onEnd(() => scheduleOnRN(onZoomChange, view.get().scale > 1));
+    .onChange(({ scaleChange, focalX, focalY }) => {
+      const focus = { x: focalX, y: focalY };
+      zoom.set(computeZoom(scaleChange, focus, focus));
+    })
+    .onEnd(() => scheduleOnRN(onZoomChange, zoom.get().factor > 1));
   const pan = Gesture.Pan()
     .enabled(isZoomed)
-    .onChange(({ changeX, changeY }) => {
-      const { scale, x, y } = view.get();
-      view.set(constrainView(scale, x + changeX, y + changeY));
-    });
+    .onChange(({ x, y, changeX, changeY }) =>
+      zoom.set(computeZoom(1, { x, y }, { x: x - changeX, y: y - changeY })),
+    );
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
     .onEnd(({ x, y }) => {
-      view.set(withTiming(zoomAround(isZoomed ? 1 : DOUBLE_TAP_SCALE, x, y)));
+      const scaleChange = (isZoomed ? 1 : DOUBLE_TAP_ZOOM_FACTOR) / zoom.get().factor;
+      zoom.set(withTiming(computeZoom(scaleChange, { x, y }, { x, y })));
       scheduleOnRN(onZoomChange, !isZoomed);
     });
 
   const transformStyle = useAnimatedStyle(() => {
-    const { scale, x, y } = view.get();
-    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
+    const { factor, x, y } = zoom.get();
+    return { transform: [{ translateX: x }, { translateY: y }, { scale: factor }] };
   });
 
   return (

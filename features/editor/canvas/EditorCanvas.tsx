@@ -5,9 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
 
+import { NO_ZOOM } from '@/lib/zoom';
+
 import { toRect } from '../model/geometry';
 import { applyOperation, findLabel } from '../model/operations';
-import { applyZoom, NO_ZOOM } from '../model/zoom';
+import { applyZoom } from '../model/zoom';
 import { drawCropOverlay, drawSelection } from '../rendering/overlays';
 import { applyProjection, drawEdit, prepareResources } from '../rendering/renderer';
 import type { Editor } from '../useEditor';

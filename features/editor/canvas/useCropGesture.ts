@@ -2,10 +2,10 @@ import type { PanGesture } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 
 import { MIN_TOUCH_SIZE } from '@/constants/theme';
+import type { Zoom } from '@/lib/zoom';
 
 import { dragCrop, findCropHandle } from '../model/crop';
 import type { EditOperation } from '../model/operations';
-import type { Zoom } from '../model/zoom';
 import type { Editor } from '../useEditor';
 import { type Drag, useDraftGesture } from './useDraftGesture';
 

@@ -2,9 +2,12 @@ import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { mapToSource, type Point } from '../model/geometry';
+import type { Point } from '@/lib/point';
+import type { Zoom } from '@/lib/zoom';
+
+import { mapToSource } from '../model/geometry';
 import type { EditOperation } from '../model/operations';
-import { applyZoom, type Zoom } from '../model/zoom';
+import { applyZoom } from '../model/zoom';
 import type { Editor } from '../useEditor';
 
 /** A one-finger drag, in source pixels. */

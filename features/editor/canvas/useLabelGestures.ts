@@ -2,9 +2,12 @@ import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
 import { clamp, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { mapToSource, type Point, type Rect } from '../model/geometry';
+import type { Point } from '@/lib/point';
+import type { Zoom } from '@/lib/zoom';
+
+import { mapToSource, type Rect } from '../model/geometry';
 import { findLabel, findLabelAt, type Label } from '../model/operations';
-import { applyZoom, type Zoom } from '../model/zoom';
+import { applyZoom } from '../model/zoom';
 import { LABEL_FONT_SIZE } from '../rendering/labels';
 import { LABEL_SIZE_RANGE } from '../settings';
 import type { Editor } from '../useEditor';

@@ -1,7 +1,8 @@
 import { act, renderHook } from '@testing-library/react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
-import { NO_ZOOM } from '../model/zoom';
+import { NO_ZOOM } from '@/lib/zoom';
+
 import { useEditor } from '../useEditor';
 import { useStrokeGesture } from './useStrokeGesture';
 

@@ -2,8 +2,9 @@ import { randomUUID } from 'expo-crypto';
 import type { PanGesture } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 
+import type { Zoom } from '@/lib/zoom';
+
 import type { Stroke } from '../model/operations';
-import type { Zoom } from '../model/zoom';
 import type { Editor } from '../useEditor';
 import { type Drag, useDraftGesture } from './useDraftGesture';
 

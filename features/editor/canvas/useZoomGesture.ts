@@ -1,9 +1,11 @@
 import { Gesture, type PinchGesture } from 'react-native-gesture-handler';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 
-import type { Point } from '../model/geometry';
+import type { Point } from '@/lib/point';
+import { applyPinch, type Zoom } from '@/lib/zoom';
+
 import { findLabel } from '../model/operations';
-import { applyPinch, type Zoom } from '../model/zoom';
+import { MAX_ZOOM_FACTOR } from '../model/zoom';
 import type { Editor } from '../useEditor';
 
 /**
@@ -25,7 +27,7 @@ export function useZoomGesture(
       const span = Math.max(Math.hypot(first.x - second.x, first.y - second.y), 1);
       const previous = previousTouches.get() ?? { focus, span };
       const change = { focus, previousFocus: previous.focus, scaleChange: span / previous.span };
-      zoom.set(applyPinch(zoom.get(), viewCenter, change));
+      zoom.set(applyPinch(zoom.get(), viewCenter, change, MAX_ZOOM_FACTOR));
       previousTouches.set({ focus, span });
     });
 }

@@ -1,6 +1,8 @@
 import { clamp } from 'react-native-reanimated';
 
-import { getCenter, type Point, type Rect, type Size } from './geometry';
+import type { Point } from '@/lib/point';
+
+import { getCenter, type Rect, type Size } from './geometry';
 
 export const MIN_CROP_SIZE = 16;
 

@@ -1,5 +1,7 @@
 /** Every position and length is in source pixels, so crop and rotation never move an annotation. */
-import { type Point, type Rect, rotateSize, type Size, toRect } from './geometry';
+import type { Point } from '@/lib/point';
+
+import { type Rect, rotateSize, type Size, toRect } from './geometry';
 
 export interface Stroke {
   type: 'stroke';
