@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import dayjs from 'dayjs';
 
 import { createEvent, createInvitation, createTask, type TaskStatus } from '@/lib/api/generated';
+import { toDayString } from '@/lib/format';
 
 import type { Team } from './team';
 
@@ -36,7 +37,7 @@ export async function loadPlan(team: Team): Promise<void> {
     });
   }
   for (const { title, assignee, dueInDays, status } of TASKS) {
-    const due = dayjs().add(dueInDays, 'day').format('YYYY-MM-DD');
+    const due = toDayString(dayjs().add(dueInDays, 'day'));
     await createTask({
       client,
       body: { id: randomUUID(), title, assigneeId: team[assignee].userId, due, status },

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import dayjs from 'dayjs';
 
 import { type AttributeCreate, createAttribute, setTag } from '@/lib/api/generated';
+import { toDayString } from '@/lib/format';
 
 import type { LibraryIds } from './library';
 import type { Team } from './team';
@@ -47,7 +48,7 @@ const DEMO_ATTRIBUTES: (Omit<AttributeCreate, 'id'> & { values: Record<string, s
   {
     name: 'Repair by',
     type: 'date',
-    values: { 'Leading edge': dayjs().add(6, 'week').format('YYYY-MM-DD') },
+    values: { 'Leading edge': toDayString(dayjs().add(6, 'week')) },
   },
 ];
 

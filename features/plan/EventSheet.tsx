@@ -17,13 +17,12 @@ import {
   TimeField,
 } from '@/components';
 import { MAX_TITLE_LENGTH } from '@/constants/limits';
+import { useSessions } from '@/features/sessions';
 import { useWorkspace } from '@/features/workspace';
 import type { EventRead } from '@/lib/api';
 import { formatDateTime } from '@/lib/format';
 import { selectChanges } from '@/lib/plan/mergePlan';
 import { buildTextSchema } from '@/lib/validation';
-
-import { useAllSessions } from './queries';
 
 const DEFAULT_START_HOUR = 9;
 
@@ -131,8 +130,8 @@ function SessionField(props: {
   onChange(sessionId: string | null): void;
 }): ReactNode {
   const sessions = [
-    ...(useAllSessions({ state: 'live' }).data ?? []),
-    ...(useAllSessions({ state: 'scheduled' }).data ?? []),
+    ...(useSessions({ state: 'live' }).data ?? []),
+    ...(useSessions({ state: 'scheduled' }).data ?? []),
   ];
   const options = sessions.map(({ id, title, startsAt }) => ({
     value: id,

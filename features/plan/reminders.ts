@@ -3,11 +3,10 @@ import { t } from 'i18next';
 import { useEffect } from 'react';
 
 import { showSettingsToast, showToast } from '@/components';
+import { useSessions } from '@/features/sessions';
 import { usePreferences, useWorkspace } from '@/features/workspace';
 import type { SessionRead } from '@/lib/api';
 import type { Workspace } from '@/lib/workspace/Workspace';
-
-import { useAllSessions } from './queries';
 
 const LEAD_MINUTES = 10;
 
@@ -23,8 +22,9 @@ export async function addReminder(
   { device, preferences }: Workspace,
   sessionId: string,
 ): Promise<void> {
-  if (!(await device.reminders.requestAccess()))
+  if (!(await device.reminders.requestAccess())) {
     return showSettingsToast(t('plan.notificationsDenied'));
+  }
   preferences.setState(({ remindedSessionIds }) => ({
     remindedSessionIds: [...remindedSessionIds, sessionId],
   }));
@@ -45,7 +45,7 @@ export async function removeReminder(
 export function useReminderSync(): void {
   const workspace = useWorkspace();
   const { remindedSessionIds } = usePreferences();
-  const { data: sessions } = useAllSessions({ state: 'scheduled' });
+  const { data: sessions } = useSessions({ state: 'scheduled' });
 
   useEffect(() => {
     if (!sessions) return;

@@ -4,11 +4,11 @@ import { randomUUID } from 'expo-crypto';
 import { t } from 'i18next';
 import { type ReactNode, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
 import {
   Button,
+  Columns,
   DateField,
   FormTextField,
   Sheet,
@@ -17,7 +17,6 @@ import {
   TimeField,
 } from '@/components';
 import { MAX_TITLE_LENGTH } from '@/constants/limits';
-import { spacing } from '@/constants/theme';
 import { useWorkspace } from '@/features/workspace';
 import { createSession, type SessionRead, startSession, updateSession } from '@/lib/api';
 import { buildTextSchema } from '@/lib/validation';
@@ -105,19 +104,15 @@ export function SessionFormSheet({
         />
       )}
       {!startsNow.value && !session?.startedAt && (
-        <View style={styles.row}>
-          <View style={styles.field}>
-            <DateField label={t('sessions.date')} value={value} onChange={onChange} />
-          </View>
-          <View style={styles.field}>
-            <TimeField
-              label={t('sessions.time')}
-              value={value}
-              error={fieldState.error?.message}
-              onChange={onChange}
-            />
-          </View>
-        </View>
+        <Columns>
+          <DateField label={t('sessions.date')} value={value} onChange={onChange} />
+          <TimeField
+            label={t('sessions.time')}
+            value={value}
+            error={fieldState.error?.message}
+            onChange={onChange}
+          />
+        </Columns>
       )}
       <Button
         label={session ? t('common.save') : creationLabel}
@@ -127,8 +122,3 @@ export function SessionFormSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md },
-  field: { flex: 1 },
-});

@@ -72,8 +72,8 @@ function SessionList({ emptyAction }: { emptyAction: ReactNode }): ReactNode {
   const { client } = useWorkspace();
   const padding = useListPadding();
   const pullToRefresh = usePullToRefresh();
-  const live = useSessions('live');
-  const upcoming = useSessions('scheduled');
+  const live = useSessions({ state: 'live' });
+  const upcoming = useSessions({ state: 'scheduled' });
   const past = useInfiniteQuery({
     ...listSessionsInfiniteOptions({ client, query: { state: 'ended' } }),
     ...cursorPaging,

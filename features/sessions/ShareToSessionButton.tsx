@@ -14,8 +14,8 @@ import { useSessions } from './useSessions';
 
 function SessionChoices({ onPick }: { onPick(session: SessionRead): void }): ReactNode {
   const { t } = useTranslation();
-  const live = useSessions('live');
-  const upcoming = useSessions('scheduled');
+  const live = useSessions({ state: 'live' });
+  const upcoming = useSessions({ state: 'scheduled' });
   if (!live.data || !upcoming.data) return <QueryPlaceholder query={live.data ? upcoming : live} />;
 
   const sessions = [...live.data, ...upcoming.data];

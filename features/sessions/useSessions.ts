@@ -1,14 +1,20 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useWorkspace } from '@/features/workspace';
-import { listSessions, listSessionsQueryKey, type SessionRead } from '@/lib/api';
+import {
+  listSessions,
+  type ListSessionsData,
+  listSessionsQueryKey,
+  type SessionRead,
+} from '@/lib/api';
 import { fetchAllPages } from '@/lib/api/pagination';
 
-export function useSessions(state: 'live' | 'scheduled'): UseQueryResult<SessionRead[]> {
+/** Fetches every page of the sessions that match `filter`. */
+export function useSessions(filter: ListSessionsData['query']): UseQueryResult<SessionRead[]> {
   const { client } = useWorkspace();
   return useQuery({
-    queryKey: listSessionsQueryKey({ client, query: { state } }),
+    queryKey: listSessionsQueryKey({ client, query: filter }),
     queryFn: ({ signal }) =>
-      fetchAllPages((page) => listSessions({ client, query: { ...page, state }, signal })),
+      fetchAllPages((page) => listSessions({ client, query: { ...filter, ...page }, signal })),
   });
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, ChipGroup, DayField, OptionChip, Section, Sheet } from '@/components';
+import { Button, ChipGroup, Columns, DayField, OptionChip, Section, Sheet } from '@/components';
 import { spacing } from '@/constants/theme';
 import { useAttributes } from '@/features/workspace';
 import { zAssetKind } from '@/lib/api/generated/zod.gen';
@@ -38,15 +38,10 @@ export function FilterSheet({ onClose, ...props }: FilterProps & { onClose(): vo
         <DateRangeSection {...props} />
         {!isForMap && <SortSection {...props} />}
       </View>
-      <View style={styles.row}>
-        <Button
-          tone="neutral"
-          label={t('tags.reset')}
-          style={styles.cell}
-          onPress={() => onChange(DEFAULT_FILTER)}
-        />
-        <Button label={t('common.done')} style={styles.cell} onPress={onClose} />
-      </View>
+      <Columns>
+        <Button tone="neutral" label={t('tags.reset')} onPress={() => onChange(DEFAULT_FILTER)} />
+        <Button label={t('common.done')} onPress={onClose} />
+      </Columns>
     </Sheet>
   );
 }
@@ -95,21 +90,19 @@ function DateRangeSection({ filter: { from, to }, onChange }: FilterProps): Reac
   const { t } = useTranslation();
   return (
     <Section title={t('tags.captured')}>
-      <View style={[styles.row, styles.dates]}>
-        <View style={styles.cell}>
+      <View style={styles.dates}>
+        <Columns>
           <DayField
             label={t('tags.from')}
             value={from}
             onChange={(day) => onChange({ from: day, to: to && to < day ? day : to })}
           />
-        </View>
-        <View style={styles.cell}>
           <DayField
             label={t('tags.to')}
             value={to}
             onChange={(day) => onChange({ to: day, from: from && from > day ? day : from })}
           />
-        </View>
+        </Columns>
       </View>
     </Section>
   );
@@ -149,8 +142,6 @@ function SortSection({ filter: { sortKey, isDescending }, onChange }: FilterProp
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md },
-  cell: { flex: 1 },
   dates: { paddingVertical: spacing.xs },
   direction: { maxWidth: '70%' },
 });

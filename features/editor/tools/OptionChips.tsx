@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { Chip } from '@/components';
+import { OptionChip } from '@/components';
 import { spacing } from '@/constants/theme';
 
 export interface ChipOption {
@@ -18,11 +18,10 @@ export function OptionChips({ options }: { options: ChipOption[] }): ReactNode {
       contentContainerStyle={styles.row}
     >
       {options.map(({ label, isSelected, onSelect }) => (
-        <Chip
+        <OptionChip
           key={label}
-          role="radio"
-          aria-checked={isSelected}
-          tone={isSelected ? 'inverse' : 'neutral'}
+          selected={isSelected}
+          selectedTone="inverse"
           label={label}
           onPress={onSelect}
         />
