@@ -35,7 +35,12 @@ class Queue(StrEnum):
 def build_celery_config() -> dict[str, Any]:
     return {
         "broker_url": str(get_settings().redis_url),
-        "broker_transport_options": {"global_keyprefix": build_redis_key("jobs", "")},
+        "broker_transport_options": {
+            "global_keyprefix": build_redis_key("jobs", ""),
+            # An acknowledgement that cannot reach Redis never frees its prefetch slot, so a busy
+            # worker would stop consuming for good. Without emulation it needs no connection.
+            "ack_emulation": False,
+        },
         "broker_connection_max_retries": None,
         "task_acks_late": True,
         "task_reject_on_worker_lost": True,
