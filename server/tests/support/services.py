@@ -32,7 +32,7 @@ class Service:
 
     async def start(self):
         self.process = await asyncio.create_subprocess_exec(
-            *self.command, env=self.environment, cwd=self.directory, process_group=0
+            *self.command, env=self.environment, cwd=self.directory, start_new_session=True
         )
 
     async def kill(self):
