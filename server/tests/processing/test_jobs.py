@@ -1,13 +1,17 @@
+import asyncio
 import errno
 from contextlib import suppress
 from datetime import timedelta
+from itertools import chain, repeat
 from unittest.mock import Mock
+from uuid import uuid4
 
 import pytest
 
 from fieldroom.assets.models import Asset
 from fieldroom.core.database import open_transaction
 from fieldroom.core.jobs import Queue
+from fieldroom.processing import leases
 from fieldroom.processing.leases import MAX_ATTEMPTS, acquire_lease
 from fieldroom.processing.models import MediaJob, ProcessingStep
 from fieldroom.processing.tasks import (
@@ -18,6 +22,7 @@ from fieldroom.processing.tasks import (
 from fieldroom.trash.purge import purge_assets
 from tests.support.clients import generate_id
 from tests.support.factories import select_values
+from tests.support.processes import wait_until
 
 ANALYSIS_FUNCTION = "fieldroom.processing.tasks.analyse_asset"
 ENCODER_FUNCTION = "fieldroom.processing.encoding.run_encoder"
@@ -130,3 +135,17 @@ async def test_job_of_a_purged_file_is_deleted(numbered_video_id, job_queue):
     await delete_jobs_of_purged_files.run()
 
     assert await select_values(MediaJob.file_key) == []
+
+
+async def test_lease_renewal_continues_after_an_outage(monkeypatch, exit_stack):
+    job = await acquire_lease(uuid4(), ProcessingStep.TRANSCODE)
+    outcomes = chain([ConnectionError()], repeat(leases.build_job_update(job)))
+    monkeypatch.setattr(leases, "build_job_update", Mock(side_effect=outcomes))
+    monkeypatch.setattr(leases, "LEASE_RENEWAL_SECONDS", 0.2)
+
+    exit_stack.callback(asyncio.create_task(leases.renew_lease(job)).cancel)
+
+    async def is_lease_renewed():
+        return await select_values(MediaJob.lease_expires_at) != [job.lease_expires_at]
+
+    assert await wait_until(is_lease_renewed)
