@@ -69,14 +69,16 @@ function CameraScreen(): ReactNode {
     resolveDestination: destination.resolveDestination,
   });
 
-  // The camera is released while another screen covers this one.
-  if (!isFocused && isCameraReady) setIsCameraReady(false);
+  // The camera is released while another screen covers this one, but not before a capture in
+  // progress has finished: iOS rejects it when the camera unmounts.
+  const isCameraMounted = isFocused || shutter.isBusy;
+  if (!isCameraMounted && isCameraReady) setIsCameraReady(false);
 
   return (
     <Screen edgeToEdge>
       <LightStatusBar />
       <View style={styles.frame}>
-        {isFocused && (
+        {isCameraMounted && (
           <Viewfinder
             ref={cameraRef}
             mode={kind === 'photo' ? 'picture' : 'video'}

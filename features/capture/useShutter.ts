@@ -53,6 +53,10 @@ export function useShutter({
   usePreventRemove(isBusy, () => cameraRef.current?.stopRecording());
   useEffect(() => {
     if (!isRecording) return;
+    return navigation.addListener('blur', () => cameraRef.current?.stopRecording());
+  }, [cameraRef, isRecording, navigation]);
+  useEffect(() => {
+    if (!isRecording) return;
     const subscription = AppState.addEventListener('change', (state) => {
       if (state === 'background') cameraRef.current?.stopRecording();
     });

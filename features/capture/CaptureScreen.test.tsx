@@ -1,0 +1,43 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { Component } from 'react';
+
+import { pressButton, renderApp, settleApp } from '@/testing/renderApp';
+import { TestPhone } from '@/testing/TestPhone';
+
+/** As on iOS, a recording finishes asynchronously and is rejected if the camera unmounts first. */
+function createFakeCamera(uri: string) {
+  return class FakeCamera extends Component {
+    componentDidMount() {
+      this.props.onCameraReady();
+    }
+    componentWillUnmount() {
+      this.recording?.reject(new Error('CameraUnmountedException'));
+    }
+    recordVideo() {
+      return new Promise((resolve, reject) => (this.recording = { resolve, reject }));
+    }
+    stopRecording() {
+      setTimeout(() => this.recording.resolve({ uri, extension: 'mov' }), 100);
+    }
+    render() {
+      return null;
+    }
+  };
+}
+
+it('saves the recording when another screen covers the camera', async () => {
+  const phone = await TestPhone.start();
+  const uri = await phone.device.files.writeTemporaryFile('video.mov', Buffer.from('video'));
+  phone.device.Camera = createFakeCamera(uri);
+  await renderApp(phone.device, '/capture');
+  fireEvent.press(screen.getByRole('tab', { name: 'Video' }));
+  await pressButton('Start recording');
+
+  act(() => router.push('/storage'));
+  await settleApp();
+
+  expect([...phone.workspace.userData.getData().assets.values()]).toMatchObject([
+    { kind: 'video' },
+  ]);
+});
