@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { type FakeServer, respond, respondWithPage } from './FakeServer';
+import { type FakeServer, respondWithJson, respondWithPage } from './FakeServer';
 
 /** Adds one channel's endpoints to a fake server, with the real server's paging and events. */
 export class FakeChannel {
@@ -15,18 +15,18 @@ export class FakeChannel {
   ) {
     const path = `/channels/${this.id}`;
     server.addRoute('GET /channels', () => respondWithPage([this.buildSummary()]));
-    server.addRoute(`GET ${path}`, () => respond(this.buildSummary()));
-    server.addRoute(`GET ${path}/messages`, ({ query }) => respond(this.buildPage(query)));
+    server.addRoute(`GET ${path}`, () => respondWithJson(this.buildSummary()));
+    server.addRoute(`GET ${path}/messages`, ({ query }) => respondWithJson(this.buildPage(query)));
     server.addRoute(`GET ${path}/deleted-messages`, () =>
       respondWithPage(this.messages.filter(({ isDeleted }) => isDeleted)),
     );
     server.addRoute(`POST ${path}/messages`, ({ body }) =>
-      respond(this.publishMessage({ ...body, userId: server.userId })),
+      respondWithJson(this.publishMessage({ ...body, userId: server.userId })),
     );
     server.addRoute(`PUT ${path}/read-position`, ({ body }) => {
       this.lastReadSequence = Math.max(this.lastReadSequence, body.sequence);
       server.publishEvent({ type: 'channel.updated', channelId: this.id });
-      return respond(null, 204);
+      return respondWithJson(null, 204);
     });
   }
 

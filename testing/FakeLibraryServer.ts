@@ -1,6 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
 
-import { FakeServer, refuse, respond, respondWithPage } from './FakeServer';
+import { FakeServer, respondWithError, respondWithJson, respondWithPage } from './FakeServer';
 
 function computeSha256(bytes: Uint8Array) {
   return createHash('sha256').update(bytes).digest('hex');
@@ -16,10 +16,10 @@ export class FakeLibraryServer extends FakeServer {
     super();
     this.addRoute('GET /folder-tree', () => respondWithPage([...this.folders.values()]));
     this.addRoute('POST /folders', ({ body }) =>
-      respond(this.folders.get(body.id) ?? this.addFolder(body)),
+      respondWithJson(this.folders.get(body.id) ?? this.addFolder(body)),
     );
     this.addRoute('PATCH /folders/:id', ({ body }, id) =>
-      respond(Object.assign(this.folders.get(id), body)),
+      respondWithJson(Object.assign(this.folders.get(id), body)),
     );
     this.addRoute('GET /assets', ({ query }) =>
       respondWithPage(
@@ -30,18 +30,22 @@ export class FakeLibraryServer extends FakeServer {
     );
     this.addRoute('POST /assets', ({ body }) =>
       this.folders.has(body.folderId)
-        ? respond(this.assets.get(body.id) ?? this.addAsset(body))
-        : refuse(404, 'folder_not_found'),
+        ? respondWithJson(this.assets.get(body.id) ?? this.addAsset(body))
+        : respondWithError(404, 'folder_not_found'),
     );
-    this.addAssetRoute('GET /assets/:id', (asset) => respond(asset));
-    this.addAssetRoute('PATCH /assets/:id', (asset, body) => respond(Object.assign(asset, body)));
+    this.addAssetRoute('GET /assets/:id', (asset) => respondWithJson(asset));
+    this.addAssetRoute('PATCH /assets/:id', (asset, body) =>
+      respondWithJson(Object.assign(asset, body)),
+    );
     this.addAssetRoute('DELETE /assets/:id(/upload)?', (asset) =>
-      respond(this.assets.delete(asset.id), 204),
+      respondWithJson(this.assets.delete(asset.id), 204),
     );
     this.addAssetRoute('POST /assets/:id/clips', (source, body) =>
       source.uploadState === 'done'
-        ? respond(this.addAsset({ ...source, ...body, kind: 'clip', sourceAssetId: source.id }))
-        : refuse(409, 'upload_incomplete'),
+        ? respondWithJson(
+            this.addAsset({ ...source, ...body, kind: 'clip', sourceAssetId: source.id }),
+          )
+        : respondWithError(409, 'upload_incomplete'),
     );
     this.addAssetRoute('GET /assets/:id/upload', (asset) => this.respondWithProgress(asset));
     this.addAssetRoute('POST /assets/:id/upload', (asset, body) => this.appendChunk(asset, body));
@@ -112,18 +116,20 @@ export class FakeLibraryServer extends FakeServer {
 
   private addAssetRoute(route, handler) {
     this.addRoute(route, ({ body }, id) =>
-      this.assets.has(id) ? handler(this.assets.get(id), body) : refuse(404, 'asset_not_found'),
+      this.assets.has(id)
+        ? handler(this.assets.get(id), body)
+        : respondWithError(404, 'asset_not_found'),
     );
   }
 
   private respondWithProgress({ id, uploadState }) {
-    return respond({ offset: this.files.get(id).length, uploadState });
+    return respondWithJson({ offset: this.files.get(id).length, uploadState });
   }
 
   private appendChunk(asset, { offset, sha256, chunk }) {
     const stored = this.files.get(asset.id);
-    if (Number(offset) !== stored.length) return refuse(409, 'upload_offset_mismatch');
-    if (computeSha256(chunk) !== sha256) return refuse(422, 'checksum_mismatch');
+    if (Number(offset) !== stored.length) return respondWithError(409, 'upload_offset_mismatch');
+    if (computeSha256(chunk) !== sha256) return respondWithError(422, 'checksum_mismatch');
     const file = Buffer.concat([stored, chunk]);
     this.files.set(asset.id, file);
     if (file.length === asset.sizeBytes) {

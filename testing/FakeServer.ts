@@ -4,7 +4,7 @@ import axios, { AxiosError } from 'axios';
 
 import { FakeSocket } from './FakeSocket';
 
-export interface FakeRequest {
+interface FakeRequest {
   method: string;
   path: string;
   query: URLSearchParams;
@@ -12,7 +12,7 @@ export interface FakeRequest {
   body: any;
 }
 
-export interface FakeResponse {
+interface FakeResponse {
   status: number;
   body: string;
 }
@@ -22,16 +22,16 @@ type Handler = (
   ...pathParameters: string[]
 ) => FakeResponse | Promise<FakeResponse>;
 
-export function respond(body: unknown, status = 200): FakeResponse {
+export function respondWithJson(body: unknown, status = 200): FakeResponse {
   return { status, body: JSON.stringify(body) };
 }
 
 export function respondWithPage(items: unknown[]): FakeResponse {
-  return respond({ items, nextCursor: null });
+  return respondWithJson({ items, nextCursor: null });
 }
 
-export function refuse(status: number, code: string): FakeResponse {
-  return respond({ status, code, detail: code }, status);
+export function respondWithError(status: number, code: string): FakeResponse {
+  return respondWithJson({ status, code, detail: code }, status);
 }
 
 export function dropConnection(): never {
@@ -81,13 +81,13 @@ export class FakeServer {
   constructor() {
     serversByOrigin.set(new URL(this.baseUrl).host, this);
     this.addRoute('GET /.*', () => respondWithPage([]));
-    this.addRoute('GET /health', () => respond({ product: 'Fieldroom', apiVersion: 1 }));
+    this.addRoute('GET /health', () => respondWithJson({ product: 'Fieldroom', apiVersion: 1 }));
     this.addRoute('GET /orgs', () => respondWithPage([this.organisation]));
-    this.addRoute('POST /auth/revoke', () => respond(null, 204));
+    this.addRoute('POST /auth/revoke', () => respondWithJson(null, 204));
     this.addRoute('POST /auth/token', ({ body }) => {
       if (body.refreshToken === this.getTokens().refreshToken) this.tokenGeneration += 1;
       this.isAccessTokenExpired = false;
-      return respond(this.getTokens());
+      return respondWithJson(this.getTokens());
     });
   }
 
@@ -149,11 +149,11 @@ export class FakeServer {
     const hasValidToken =
       !this.isAccessTokenExpired &&
       request.headers.Authorization === `Bearer ${this.getTokens().accessToken}`;
-    if (!isPublic && !hasValidToken) return refuse(401, 'invalid_token');
+    if (!isPublic && !hasValidToken) return respondWithError(401, 'invalid_token');
     for (const [pattern, handler] of this.routes) {
       const match = pattern.exec(`${request.method} ${request.path}`);
       if (match) return handler(request, ...match.slice(1));
     }
-    return refuse(404, 'not_found');
+    return respondWithError(404, 'not_found');
   }
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { FakeServer } from './FakeServer';
-import { respond, respondWithPage } from './FakeServer';
+import { respondWithJson, respondWithPage } from './FakeServer';
 
 /** Gives `server` one live session, with routes for its streams and their signalling. */
 export function addFakeRoom(server: FakeServer) {
@@ -62,16 +62,16 @@ export function addFakeRoom(server: FakeServer) {
     return updateStream(stream, { state: 'stopped', endedAt: new Date().toISOString() });
   }
 
-  server.addRoute('GET /sessions/:id', () => respond(session));
+  server.addRoute('GET /sessions/:id', () => respondWithJson(session));
   server.addRoute('GET /streams', () => respondWithPage(streams));
-  server.addRoute('GET /streams/:id', (_, id) => respond(findStream(id)));
+  server.addRoute('GET /streams/:id', (_, id) => respondWithJson(findStream(id)));
   server.addRoute('POST /streams', ({ body }) =>
-    respond(updateStream(addStream({ userId: server.userId, ...body }))),
+    respondWithJson(updateStream(addStream({ userId: server.userId, ...body }))),
   );
   server.addRoute('PATCH /streams/:id', ({ body }, id) =>
-    respond(updateStream(findStream(id), body)),
+    respondWithJson(updateStream(findStream(id), body)),
   );
-  server.addRoute('POST /streams/:id/stop', (_, id) => respond(endStream(findStream(id))));
+  server.addRoute('POST /streams/:id/stop', (_, id) => respondWithJson(endStream(findStream(id))));
   server.addRoute('POST /streams/:id/webrtc/:protocol', () => ({ status: 201, body: 'answer' }));
   return { path: `/sessions/${session.id}`, streams, addStream, updateStream, endStream };
 }

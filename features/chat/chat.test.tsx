@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { MAX_MESSAGE_LENGTH } from '@/constants/limits';
 import { FakeChannel } from '@/testing/FakeChannel';
-import { refuse, respondWithPage } from '@/testing/FakeServer';
+import { respondWithError, respondWithPage } from '@/testing/FakeServer';
 import { pressButton, renderApp, settleApp } from '@/testing/renderApp';
 import { TestPhone } from '@/testing/TestPhone';
 
@@ -76,7 +76,7 @@ it('shows no banner for a channel outside the member’s list', async () => {
 it('marks a refused message as not sent and retries it', async () => {
   await openThread();
   phone.server.intercept = async ({ method }, forward) =>
-    method === 'POST' ? refuse(403, 'permission_denied') : forward();
+    method === 'POST' ? respondWithError(403, 'permission_denied') : forward();
   typeMessage('Hello');
   await pressButton('Send');
   phone.server.setReachable(true);

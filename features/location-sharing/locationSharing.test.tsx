@@ -3,7 +3,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState, Switch } from 'react-native';
 
 import { WorkspaceContext } from '@/features/workspace';
-import { respond } from '@/testing/FakeServer';
+import { respondWithJson } from '@/testing/FakeServer';
 import { deniedPermissions } from '@/testing/permissions';
 import { settleApp } from '@/testing/renderApp';
 import { TestPhone } from '@/testing/TestPhone';
@@ -27,8 +27,8 @@ beforeEach(async () => {
     role: 'field',
     shareLocation: true,
   };
-  phone.server.addRoute('GET /me', () => respond(member));
-  phone.server.addRoute('PATCH /me', ({ body }) => respond(Object.assign(member, body)));
+  phone.server.addRoute('GET /me', () => respondWithJson(member));
+  phone.server.addRoute('PATCH /me', ({ body }) => respondWithJson(Object.assign(member, body)));
 });
 
 function SharingHost({ streamId }) {

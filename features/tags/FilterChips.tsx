@@ -5,7 +5,7 @@ import { Chip } from '@/components';
 import { useAttributes } from '@/features/workspace';
 import { formatDay } from '@/lib/format';
 import { type AssetFilter, DEFAULT_FILTER, resolveTags } from '@/lib/library/assetFilter';
-import { withTag } from '@/lib/library/tags';
+import { applyTag } from '@/lib/library/tags';
 
 import { describeSortOrder } from './sortLabels';
 import { formatTag } from './tagValues';
@@ -43,7 +43,7 @@ export function FilterChips({
   return (
     <>
       {resolveTags(tags, attributes).map(({ attribute, value }) =>
-        renderChip(formatTag(attribute, value), { tags: withTag(tags, attribute.id, null) }),
+        renderChip(formatTag(attribute, value), { tags: applyTag(tags, attribute.id, null) }),
       )}
       {kinds.length > 0 &&
         renderChip(kinds.map((kind) => t(`assets.kinds.${kind}`)).join(', '), { kinds: [] })}

@@ -7,7 +7,7 @@ import { spacing } from '@/constants/theme';
 import { useAttributes } from '@/features/workspace';
 import { zAssetKind } from '@/lib/api/generated/zod.gen';
 import { type AssetFilter, DEFAULT_FILTER, SORT_FIELDS } from '@/lib/library/assetFilter';
-import { withTag } from '@/lib/library/tags';
+import { applyTag } from '@/lib/library/tags';
 
 import { describeSortOrder } from './sortLabels';
 import { TagValueList } from './TagValueList';
@@ -30,7 +30,7 @@ export function FilterSheet({ onClose, ...props }: FilterProps & { onClose(): vo
           <TagValueList
             tagSets={[filter.tags]}
             onChange={(attributeId, value) =>
-              onChange({ tags: withTag(filter.tags, attributeId, value) })
+              onChange({ tags: applyTag(filter.tags, attributeId, value) })
             }
           />
         </Section>

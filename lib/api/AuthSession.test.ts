@@ -2,7 +2,7 @@ import * as Keychain from 'expo-secure-store';
 
 import { listMembers } from '@/lib/api';
 import { nativeSecureStore } from '@/lib/device/native/secureStore';
-import { dropConnection, refuse } from '@/testing/FakeServer';
+import { dropConnection, respondWithError } from '@/testing/FakeServer';
 import { advanceTime, TestPhone } from '@/testing/TestPhone';
 
 jest.mock('expo-secure-store', () => ({
@@ -47,7 +47,7 @@ describe('an expired access token', () => {
   });
 
   it.each([
-    ['a server error', refuse(500, 'internal_error')],
+    ['a server error', respondWithError(500, 'internal_error')],
     ['a 401 from a proxy', { status: 401, body: '<html>' }],
   ])('keeps the user signed in when the refresh gets %s', async (_name, response) => {
     phone.server.addRoute('POST /auth/token', () => response);
@@ -58,7 +58,7 @@ describe('an expired access token', () => {
   });
 
   it('signs the user out when the server refuses the refresh token', async () => {
-    phone.server.addRoute('POST /auth/token', () => refuse(401, 'invalid_token'));
+    phone.server.addRoute('POST /auth/token', () => respondWithError(401, 'invalid_token'));
 
     await expect(sendRequest()).rejects.toThrow('invalid_token');
 

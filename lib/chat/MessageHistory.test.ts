@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { MAX_PAGE_SIZE } from '@/constants/limits';
 import { FakeChannel } from '@/testing/FakeChannel';
-import { refuse } from '@/testing/FakeServer';
+import { respondWithError } from '@/testing/FakeServer';
 import { advanceTime, TestPhone } from '@/testing/TestPhone';
 
 import { MessageHistory } from './MessageHistory';
@@ -124,7 +124,7 @@ it('restores the messages offline after a restart', async () => {
 it('drops the cached messages of a channel that the member lost', async () => {
   channel.storeMessages(3);
   const history = await openHistory();
-  phone.server.addRoute('GET /channels/.*', () => refuse(404, 'channel_not_found'));
+  phone.server.addRoute('GET /channels/.*', () => respondWithError(404, 'channel_not_found'));
 
   await history.catchUp();
 

@@ -2,10 +2,10 @@ import type { AssetRead } from '@/lib/api';
 import type { PendingOperation } from '@/lib/sync/types';
 
 import { fromDeviceAsset, fromRemoteAsset } from './assetFields';
-import { withTag } from './tags';
+import { applyTag } from './tags';
 import type { AssetFields, DeviceAsset, LibraryAsset } from './types';
 
-export interface AssetSources {
+interface AssetSources {
   fetched: AssetRead[];
   /** Epoch milliseconds; 0 when nothing has been fetched. */
   fetchedAt: number;
@@ -69,7 +69,7 @@ export function mergeAssets({
         break;
       case 'tag.set': {
         const asset = assets.get(operation.assetId);
-        if (asset) asset.tags = withTag(asset.tags, operation.attributeId, operation.value);
+        if (asset) asset.tags = applyTag(asset.tags, operation.attributeId, operation.value);
         break;
       }
       case 'upload.cancel':

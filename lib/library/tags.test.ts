@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { refuse, respond } from '@/testing/FakeServer';
+import { respondWithError, respondWithJson } from '@/testing/FakeServer';
 import { advanceTime, TestPhone, toDestination } from '@/testing/TestPhone';
 
 import { moveAssets } from './assetCommands';
@@ -13,7 +13,7 @@ let phone: TestPhone;
 beforeEach(async () => {
   phone = await TestPhone.start();
   phone.server.addRoute('PUT /assets/:id/tags/:attributeId', ({ body }, assetId) =>
-    respond({ assetId, attributeId, ...body }),
+    respondWithJson({ assetId, attributeId, ...body }),
   );
 });
 
@@ -41,7 +41,7 @@ it('sends a tag that was set offline after a restart', async () => {
 
 it('drops a queued tag whose attribute was deleted', async () => {
   phone.server.addRoute('PUT /assets/:id/tags/:attributeId', () =>
-    refuse(404, 'attribute_not_found'),
+    respondWithError(404, 'attribute_not_found'),
   );
 
   await tagAssets(phone.workspace, [phone.getAsset(await phone.addPhoto())], attributeId, 'High');

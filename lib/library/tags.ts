@@ -4,7 +4,7 @@ import type { Workspace } from '@/lib/workspace/Workspace';
 import type { LibraryAsset, TagValues } from './types';
 
 /** Returns `tags` with one attribute set, or removed when `value` is null. */
-export function withTag(tags: TagValues, attributeId: string, value: string | null): TagValues {
+export function applyTag(tags: TagValues, attributeId: string, value: string | null): TagValues {
   const otherTags = Object.entries(tags).filter(([id]) => id !== attributeId);
   return Object.fromEntries(value === null ? otherTags : [...otherTags, [attributeId, value]]);
 }
@@ -18,7 +18,7 @@ export function tagAssets(
 ): Promise<void> {
   return userData.runTransaction((transaction) => {
     for (const { id, title, storage, tags } of assets) {
-      transaction.updateRow('assets', id, { tags: withTag(tags, attributeId, value) });
+      transaction.updateRow('assets', id, { tags: applyTag(tags, attributeId, value) });
       if (storage === 'server') {
         enqueueOperation(transaction, { type: 'tag.set', assetId: id, title, attributeId, value });
       }

@@ -2,14 +2,14 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import fc from 'fast-check';
 
 import { KIB } from '@/constants/limits';
-import { dropConnection, refuse } from '@/testing/FakeServer';
+import { dropConnection, respondWithError } from '@/testing/FakeServer';
 import { advanceTime, TestPhone } from '@/testing/TestPhone';
 
 const FAULTS = {
   none: (forward) => forward(),
   lostRequest: () => dropConnection(),
   lostResponse: (forward) => forward().then(dropConnection),
-  serverError: () => refuse(500, 'internal_error'),
+  serverError: () => respondWithError(500, 'internal_error'),
   slowResponse: (forward) =>
     forward().then((response) => new Promise((resolve) => setTimeout(resolve, 3000, response))),
 };

@@ -1,6 +1,6 @@
 import { MIB } from '@/constants/limits';
 import { createFolder, updateFolder } from '@/lib/library/folderCommands';
-import { refuse } from '@/testing/FakeServer';
+import { respondWithError } from '@/testing/FakeServer';
 import { advanceTime, TestPhone } from '@/testing/TestPhone';
 
 const ONE_HOUR_MS = 3_600_000;
@@ -26,7 +26,7 @@ function getUploadState(assetId) {
 }
 
 it('retries after 5 s, 30 s and 2 min, and then no more', async () => {
-  const attemptTimes = refuseChunks(refuse(500, 'internal_error'));
+  const attemptTimes = refuseChunks(respondWithError(500, 'internal_error'));
 
   await phone.addPhoto();
   await advanceTime(ONE_HOUR_MS);
@@ -39,7 +39,7 @@ it.each([
   [507, 'storage_full'],
   [422, 'checksum_mismatch'],
 ])('keeps the file and the reason when chunks get %i %s', async (status, errorCode) => {
-  refuseChunks(refuse(status, errorCode));
+  refuseChunks(respondWithError(status, errorCode));
 
   const assetId = await phone.addPhoto({ bytes: Buffer.from('original') });
   await advanceTime(ONE_HOUR_MS);
@@ -49,7 +49,7 @@ it.each([
 });
 
 it('sends a failed upload again on Retry', async () => {
-  refuseChunks(refuse(500, 'internal_error'));
+  refuseChunks(respondWithError(500, 'internal_error'));
   const assetId = await phone.addPhoto();
   await advanceTime(ONE_HOUR_MS);
   phone.server.setReachable(true);
@@ -74,7 +74,9 @@ it('uses up no retries while the server is unreachable', async () => {
 it('restores the retries after each confirmed chunk', async () => {
   let chunkCount = 0;
   phone.server.intercept = async (request, forward) =>
-    request.body?.chunk && ++chunkCount % 4 !== 0 ? refuse(500, 'internal_error') : forward();
+    request.body?.chunk && ++chunkCount % 4 !== 0
+      ? respondWithError(500, 'internal_error')
+      : forward();
 
   const assetId = await phone.addPhoto({ bytes: Buffer.alloc(3 * MIB) });
   await advanceTime(ONE_HOUR_MS);
@@ -118,7 +120,9 @@ it('sends unrelated writes past a rejected one', async () => {
 });
 
 it('holds a capture back when making its folder private was rejected', async () => {
-  phone.server.addRoute('PATCH /folders/:id', () => refuse(403, 'folder_has_foreign_items'));
+  phone.server.addRoute('PATCH /folders/:id', () =>
+    respondWithError(403, 'folder_has_foreign_items'),
+  );
   await updateFolder(phone.workspace, phone.bin, { visibility: 'private' });
 
   await phone.addPhoto();

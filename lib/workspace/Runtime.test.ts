@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 
 import { listFolderTreeOptions } from '@/lib/api';
 import { FakeLibraryServer } from '@/testing/FakeLibraryServer';
-import { refuse } from '@/testing/FakeServer';
+import { respondWithError } from '@/testing/FakeServer';
 import { advanceTime, TestPhone } from '@/testing/TestPhone';
 
 let phone: TestPhone;
@@ -44,7 +44,7 @@ it("retains the source file of an inactive server's asset in the cleanup at laun
 
 it('forgets cached data once the server refuses it', async () => {
   await fetchFolders();
-  phone.server.addRoute('GET /folder-tree', () => refuse(403, 'not_a_member'));
+  phone.server.addRoute('GET /folder-tree', () => respondWithError(403, 'not_a_member'));
 
   await fetchFolders();
   await phone.restart();
