@@ -7,7 +7,7 @@ const POINTER_INTERVAL_MS = 50;
 const HEARTBEAT_INTERVAL_MS = 15_000;
 const REPLY_TIMEOUT_MS = 10_000;
 
-export type Pointer = Omit<CanvasPointerMove, 'type'>;
+type Pointer = Omit<CanvasPointerMove, 'type'>;
 
 interface SocketListeners {
   onEvent(event: ServerEvent): void;

@@ -14,7 +14,7 @@ const MAX_STROKE_POINTS = 1000;
 const ERASER_STEP = 4;
 const TAP_DISTANCE = 8;
 
-export interface ToolContext {
+interface ToolContext {
   canvasDocument: CanvasDocument;
   scene: Scene;
   viewport: Viewport;

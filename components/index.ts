@@ -11,7 +11,6 @@ export { copyText } from './copyText';
 export { DateField, DayField, TimeField } from './DateTimeFields';
 export { ElapsedTimeBadge } from './ElapsedTimeBadge';
 export { EmptyState, ErrorState, PermissionDeniedState } from './EmptyState';
-export { FieldFrame } from './FieldFrame';
 export { BackButton, Header, TabHeader } from './Header';
 export { Icon, type IconName } from './Icon';
 export { IconButton, IconCircle, ToolButton } from './IconButton';
@@ -36,7 +35,6 @@ export { FormTextField, TextField } from './TextField';
 export { TextTabs } from './TextTabs';
 export {
   AlwaysDark,
-  type ColorName,
   createThemedStyles,
   darkTheme,
   LightStatusBar,
@@ -44,7 +42,6 @@ export {
   useColors,
 } from './theme';
 export { showErrorToast, showSettingsToast, showToast, ToastHost } from './Toast';
-export type { Tone } from './tones';
 export { Touchable } from './Touchable';
 export { type MenuAction, useActionMenu } from './useActionMenu';
 export { useDiscardGuard } from './useDiscardGuard';

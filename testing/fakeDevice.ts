@@ -6,7 +6,7 @@ import { findServer } from './FakeServer';
 import { createFakeWebRtc } from './fakeWebRtc';
 import { openMemorySqlite } from './sqlite';
 
-export function createFakeSecureStore() {
+function createFakeSecureStore() {
   const items = new Map<string, string>();
   const store = {
     items,

@@ -27,7 +27,7 @@ export interface Instance {
   secretKey: string;
 }
 
-export interface BackendOptions {
+interface BackendOptions {
   instance: Instance;
   ports: Ports;
   /** The address at which clients reach this machine. Anything but loopback listens on the LAN. */

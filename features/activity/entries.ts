@@ -5,7 +5,7 @@ import type { IconName } from '@/components';
 import type { Action, ActivityRead } from '@/lib/api';
 import { zAction, zRole } from '@/lib/api/generated/zod.gen';
 
-export const CATEGORIES = [
+const CATEGORIES = [
   { name: 'assets', icon: 'image-outline', targetTypes: ['asset'] },
   { name: 'folders', icon: 'folder-outline', targetTypes: ['folder'] },
   { name: 'sessions', icon: 'videocam-outline', targetTypes: ['session'] },

@@ -5,7 +5,7 @@ import type { Workspace } from '@/lib/workspace/Workspace';
 
 import type { PickedFile } from './pickers';
 
-export interface ImportFailure {
+interface ImportFailure {
   file: PickedFile;
   error: unknown;
 }

@@ -1,7 +1,6 @@
 export { AssetPlayer } from './AssetPlayer';
 export { PlayButton } from './PlayButton';
 export { ProcessingBanner } from './ProcessingBanner';
-export { UrlPlayer } from './UrlPlayer';
 export { type RangePlayback, useRangePlayer } from './useRangePlayer';
 export { type PlayableSource, VideoSourceLoader } from './VideoSourceLoader';
 export { VideoSurface } from './VideoSurface';

@@ -1,4 +1,4 @@
-export const TILE_GAP = 8;
+const TILE_GAP = 8;
 const COLUMN_COUNT = 2;
 /** Part of a further row stays in view, which shows that the grid scrolls. */
 const MAX_VISIBLE_ROWS = 3.25;
@@ -8,7 +8,7 @@ export interface Size {
   height: number;
 }
 
-export interface TileFrame extends Size {
+interface TileFrame extends Size {
   left: number;
   top: number;
 }

@@ -5,7 +5,7 @@ import { createThemedStyles, ListRow } from '@/components';
 import { radius, spacing } from '@/constants/theme';
 import { formatBytes } from '@/lib/format';
 
-export interface UsageCategory {
+interface UsageCategory {
   label: string;
   color: string;
   bytes: number;

@@ -10,7 +10,7 @@ import { selectUnsentItems } from '@/lib/sync/entries';
 import type { OutboxEntry } from '@/lib/sync/types';
 
 /** An upload when it has an `asset`, and otherwise another queued change. */
-export interface QueueItem {
+interface QueueItem {
   entry: OutboxEntry;
   asset?: LibraryAsset;
 }

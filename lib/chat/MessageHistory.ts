@@ -18,7 +18,7 @@ import type { MessageLog } from './MessageLog';
 /** After a longer gap the history restarts at the newest page, and the rest loads on scrolling. */
 const MAX_CATCH_UP_PAGES = 3;
 
-export interface HistoryState {
+interface HistoryState {
   /** Consecutive messages, oldest first; null until the first page has loaded. */
   messages: MessageRead[] | null;
   /** Epoch milliseconds at which the last complete catch-up began. */

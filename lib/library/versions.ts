@@ -1,7 +1,7 @@
 import type { AssetFields } from './types';
 
 /** Identifies one member's versions of an original, which are listed, moved and deleted as one. */
-export function getVersionStackId(asset: AssetFields): string {
+function getVersionStackId(asset: AssetFields): string {
   return `${asset.versionOf ?? asset.id}:${asset.ownerId}`;
 }
 

@@ -11,7 +11,7 @@ const FIT_MARGIN_FACTOR = 1.5;
 const QUERY_STEPS_PER_VIEWPORT = 4;
 
 export const WORLD_BOUNDS: Bounds = { west: -180, south: -90, east: 180, north: 90 };
-export const WORLD_REGION: Region = { lat: 20, lng: 0, latDelta: 100, lngDelta: 120 };
+const WORLD_REGION: Region = { lat: 20, lng: 0, latDelta: 100, lngDelta: 120 };
 
 export interface Size {
   width: number;

@@ -17,7 +17,7 @@ interface OutboxOptions {
   invalidateQueries(names: QueryName[]): void;
 }
 
-export interface SentEntry extends OutboxEntry {
+interface SentEntry extends OutboxEntry {
   sentAt: number;
 }
 

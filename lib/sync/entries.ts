@@ -7,7 +7,7 @@ import type { Transaction } from '@/lib/storage/UserDataStore';
 import type { Operation } from './operations';
 import type { OutboxEntry } from './types';
 
-export const RETRY_DELAYS_MS = [5000, 30_000, 120_000];
+const RETRY_DELAYS_MS = [5000, 30_000, 120_000];
 
 export const UNATTEMPTED = { failureCount: 0, retryAt: 0, errorCode: null };
 

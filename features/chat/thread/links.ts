@@ -1,7 +1,7 @@
 const LINK_PATTERN = /\b(?:https?:\/\/|www\.)(?:[^\s<>()]|\([^\s<>()]*\))+/gi;
 const TRAILING_PUNCTUATION = /[.,;:!?'"’”]+$/;
 
-export interface TextSegment {
+interface TextSegment {
   text: string;
   url?: string;
 }

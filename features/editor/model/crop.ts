@@ -10,7 +10,7 @@ export const MIN_CROP_SIZE = 16;
 type Side = -1 | 0 | 1;
 
 /** A corner or an edge. With neither side, it is the whole rectangle. */
-export interface CropHandle {
+interface CropHandle {
   x: Side;
   y: Side;
 }

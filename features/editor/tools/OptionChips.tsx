@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { OptionChip } from '@/components';
 import { spacing } from '@/constants/theme';
 
-export interface ChipOption {
+interface ChipOption {
   label: string;
   isSelected: boolean;
   onSelect(): void;

@@ -1,14 +1,10 @@
 import type { Coordinates } from '@/lib/device/location';
 import type { Region } from '@/lib/device/map';
 import { clampLatitude, type Size, toRadians, wrapLongitude } from '@/lib/map/geometry';
+import type { Point } from '@/lib/point';
 
 const MIN_WORLD_SIZE = 1024;
 const MAX_WORLD_SIZE = 2 ** 28;
-
-export interface Point {
-  x: number;
-  y: number;
-}
 
 /** The centre in Web Mercator units from 0 to 1, and the width of the world in pixels. */
 export interface Camera extends Point {
