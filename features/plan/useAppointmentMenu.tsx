@@ -33,8 +33,9 @@ export function useAppointmentMenu({ title, start, event, session }: Appointment
   }
 
   async function requestDeletion(): Promise<void> {
-    if (event && (await confirmDeletion(title)))
+    if (event && (await confirmDeletion(title))) {
       await workspace.outbox.enqueue({ type: 'event.delete', event });
+    }
   }
 
   function openMenu(): void {

@@ -63,8 +63,9 @@ export function TaskSheet({ task, onClose }: { task?: TaskRead; onClose(): void 
   );
 
   async function requestDeletion(): Promise<void> {
-    if (task && (await confirmDeletion(task.title)))
+    if (task && (await confirmDeletion(task.title))) {
       await saveOperation({ type: 'task.delete', task });
+    }
   }
 
   return (
