@@ -1,6 +1,5 @@
 import { createHash, randomUUID } from 'node:crypto';
 
-import { MIB } from '@/constants/limits';
 import {
   type AssetCreate,
   createAsset,
@@ -10,11 +9,11 @@ import {
   getProcessingStatus,
   uploadChunk,
 } from '@/lib/api/generated';
+import { MAX_CHUNK_BYTES } from '@/lib/sync/ChunkSizer';
 
 import { waitUntil } from './backend/processes';
 import type { ApiMember } from './identity/signIn';
 
-const CHUNK_BYTES = 8 * MIB;
 const TRANSCODE_TIMEOUT_MS = 600_000;
 
 export interface MediaFile {
@@ -50,8 +49,8 @@ export async function uploadAsset(
     ...fields,
   };
   await createAsset({ client, body });
-  for (let offset = 0; offset < file.buffer.length; offset += CHUNK_BYTES) {
-    const bytes = new Uint8Array(file.buffer.subarray(offset, offset + CHUNK_BYTES));
+  for (let offset = 0; offset < file.buffer.length; offset += MAX_CHUNK_BYTES) {
+    const bytes = new Uint8Array(file.buffer.subarray(offset, offset + MAX_CHUNK_BYTES));
     const sha256 = createHash('sha256').update(bytes).digest('hex');
     await uploadChunk({
       client,
