@@ -15,6 +15,8 @@ export async function settleApp(durationMs = 500) {
 
 /** Renders the real routes and providers at `path`. */
 export async function renderApp(device: Device, path = '/') {
+  // sql.js compiles its WebAssembly in real time, which the fake clock does not advance.
+  await device.openSqlite();
   render(
     <AppProviders device={device}>
       <ExpoRoot context={getMockContext('app')} location={path} />
