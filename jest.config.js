@@ -20,7 +20,13 @@ function defineProject(platform, testMatch) {
     roots: ['app', 'canvas', 'components', 'features', 'lib', 'testing'].map(
       (directory) => `<rootDir>/${directory}`,
     ),
-    moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1', '^axios$': require.resolve('axios') },
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/$1',
+      '^axios$': require.resolve('axios'),
+      // Metro bundles this source. In the CommonJS build, Babel finds no gestures to make worklets of.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
     setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
