@@ -33,6 +33,10 @@ export class TestPhone {
     return this.runtime.store.getState().workspace;
   }
 
+  get deviceAssets() {
+    return [...this.workspace.userData.getData().assets.values()];
+  }
+
   get outboxEntries() {
     return [...this.workspace.userData.getData().outbox.values()];
   }

@@ -2,7 +2,9 @@ import { Image } from 'expo-image';
 import { createStore } from 'zustand/vanilla';
 
 import type { Device } from '@/lib/device';
-import { cleanTemporaryFiles } from '@/lib/library/temporaryFiles';
+import type { CameraFile } from '@/lib/device/camera';
+import { recoverCapture } from '@/lib/library/recoverCapture';
+import { cleanTemporaryFiles, listSourceUris } from '@/lib/library/temporaryFiles';
 import { SerialQueue } from '@/lib/SerialQueue';
 import { Database } from '@/lib/storage/Database';
 import { openPersistedStore } from '@/lib/storage/persistedStore';
@@ -50,6 +52,20 @@ export class Runtime {
     const { workspace } = this.store.getState();
     await workspace?.connectivity.probeServer();
     await workspace?.outbox.waitUntilIdle();
+  }
+
+  /**
+   * Adds the captures that an earlier launch did not store to the active workspace. A file that
+   * cannot be added stays where it is, for the next launch.
+   */
+  async recoverCaptures(cameraFiles: CameraFile[]): Promise<void> {
+    const { workspace } = this.store.getState();
+    if (!workspace) return;
+    const sourceUris = await listSourceUris(this.database);
+    for (const file of cameraFiles.filter(({ uri }) => !sourceUris.includes(uri))) {
+      const [result] = await Promise.allSettled([recoverCapture(workspace, file)]);
+      if (result.status === 'fulfilled') workspace.lastRecoveredAssetId.setState(result.value);
+    }
   }
 
   private async switchWorkspace(): Promise<void> {

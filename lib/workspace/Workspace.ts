@@ -1,7 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import Constants from 'expo-constants';
 import { AppState } from 'react-native';
-import type { StoreApi } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Client, ServerEvent } from '@/lib/api';
 import type { AuthSession } from '@/lib/api/AuthSession';
@@ -39,6 +39,8 @@ export class Workspace {
   readonly uploader: Uploader;
   readonly outbox: Outbox;
   readonly queryClient = createQueryClient();
+  /** Set when a capture that an earlier launch did not store has become a local asset. */
+  readonly lastRecoveredAssetId = createStore<string | null>(() => null);
   private readonly invalidator = new QueryInvalidator(this.queryClient);
   private cleanups: (() => void)[] = [];
 
