@@ -5,3 +5,5 @@ export async function readPermission(name) {
   const granted = !deniedPermissions.has(name);
   return { granted, status: granted ? 'granted' : 'denied' };
 }
+
+export const requestPermission = jest.fn(readPermission);

@@ -33,22 +33,24 @@ jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-GB', decimalSeparator: '.' }],
 }));
 jest.mock('expo-camera', () => {
-  const { readPermission } = require('./permissions');
+  const { readPermission, requestPermission } = require('./permissions');
   return {
     Camera: {
       getCameraPermissionsAsync: () => readPermission('camera'),
-      requestCameraPermissionsAsync: () => readPermission('camera'),
+      requestCameraPermissionsAsync: () => requestPermission('camera'),
       getMicrophonePermissionsAsync: () => readPermission('microphone'),
-      requestMicrophonePermissionsAsync: () => readPermission('microphone'),
+      requestMicrophonePermissionsAsync: () => requestPermission('microphone'),
     },
   };
 });
 jest.mock('expo-location', () => {
-  const { readPermission } = require('./permissions');
+  const { readPermission, requestPermission } = require('./permissions');
   return {
     ...jest.requireActual('expo-location'),
+    enableNetworkProviderAsync: jest.fn(),
+    hasServicesEnabledAsync: jest.fn(async () => true),
     getForegroundPermissionsAsync: () => readPermission('location'),
-    requestForegroundPermissionsAsync: () => readPermission('location'),
+    requestForegroundPermissionsAsync: () => requestPermission('location'),
   };
 });
 jest.mock('expo-video', () => ({ useVideoPlayer: jest.fn(), VideoView: 'VideoView' }));

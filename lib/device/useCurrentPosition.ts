@@ -1,9 +1,15 @@
+import { enableNetworkProviderAsync, hasServicesEnabledAsync } from 'expo-location';
 import { t } from 'i18next';
 import { useEffect, useState } from 'react';
 
 import { useDevice } from './DeviceContext';
 import { getRemainingFreshnessMs, type Position, subscribeToPosition } from './location';
 import { type PermissionStatus, useDevicePermission } from './useDevicePermission';
+
+/** Shows Android's dialog that switches location on, and rejects if the user declines. */
+async function offerLocationServices(): Promise<void> {
+  if (!(await hasServicesEnabledAsync())) await enableNetworkProviderAsync();
+}
 
 /** While `enabled`, asks for permission and follows the position. A stale position is null. */
 export function useCurrentPosition({ enabled }: { enabled: boolean }): {
@@ -15,10 +21,11 @@ export function useCurrentPosition({ enabled }: { enabled: boolean }): {
   const [position, setPosition] = useState<Position | null>(null);
   const isWatching = enabled && permission === 'granted';
 
-  useEffect(
-    () => (isWatching ? subscribeToPosition(location, setPosition) : undefined),
-    [location, isWatching],
-  );
+  useEffect(() => {
+    if (!isWatching) return;
+    void Promise.allSettled([offerLocationServices()]);
+    return subscribeToPosition(location, setPosition);
+  }, [location, isWatching]);
 
   useEffect(() => {
     if (!position) return;

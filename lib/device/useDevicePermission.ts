@@ -29,8 +29,9 @@ async function updateStatus(name: PermissionName, method: 'get' | 'request'): Pr
 }
 
 /** Shows the system prompt if the OS allows it, and resolves with true when granted. */
-export function requestDevicePermission(name: PermissionName): Promise<boolean> {
-  return updateStatus(name, 'request');
+export async function requestDevicePermission(name: PermissionName): Promise<boolean> {
+  // Android can pause the app even for a request that shows no prompt, which drops live streams.
+  return (await updateStatus(name, 'get')) || updateStatus(name, 'request');
 }
 
 /** Returns the current status, which follows changes made in the system settings. */
@@ -39,7 +40,7 @@ export function useDevicePermission(
   { request = false } = {},
 ): PermissionStatus {
   useEffect(() => {
-    void updateStatus(name, request ? 'request' : 'get');
+    void (request ? requestDevicePermission(name) : updateStatus(name, 'get'));
     const subscription = AppState.addEventListener('change', (state) => {
       if (state === 'active') void updateStatus(name, 'get');
     });

@@ -1,4 +1,4 @@
-import { stopLocationUpdatesAsync } from 'expo-location';
+import { stopLocationUpdatesAsync, watchPositionAsync } from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 
 import { advanceTime } from '@/testing/TestPhone';
@@ -10,6 +10,7 @@ jest.mock('expo-location', () => ({
   Accuracy: {},
   startLocationUpdatesAsync: jest.fn(),
   stopLocationUpdatesAsync: jest.fn(),
+  watchPositionAsync: jest.fn(),
 }));
 
 const NOTIFICATION = { title: 'Title', body: 'Body' };
@@ -22,7 +23,14 @@ function deliverFix() {
 
 beforeEach(() => jest.mocked(stopLocationUpdatesAsync).mockClear());
 
-it('passes the fixes of the background task to the listener until it unsubscribes', async () => {
+it("watches without Android's location settings dialog", async () => {
+  await nativeLocation.watchPosition(jest.fn());
+
+  const [options] = jest.mocked(watchPositionAsync).mock.lastCall;
+  expect(options.mayShowUserSettingsDialog).toBe(false);
+});
+
+it('passes the fixes of the background task to the listener', async () => {
   const listener = jest.fn();
   const stopWatching = await nativeLocation.watchPositionInBackground(listener, NOTIFICATION);
 
@@ -31,6 +39,14 @@ it('passes the fixes of the background task to the listener until it unsubscribe
   await advanceTime();
 
   expect(listener).toHaveBeenCalledWith({ lat: 55, lng: -4, accuracyM: 3, timestamp: 1000 });
+});
+
+it('stops the background task when its listener unsubscribes', async () => {
+  const stopWatching = await nativeLocation.watchPositionInBackground(jest.fn(), NOTIFICATION);
+
+  stopWatching();
+  await advanceTime();
+
   expect(stopLocationUpdatesAsync).toHaveBeenCalledTimes(1);
 });
 

@@ -12,7 +12,14 @@ import { SerialQueue } from '@/lib/SerialQueue';
 import { type LocationService, type PositionListener, toPosition } from '../location';
 
 const TASK_NAME = 'fieldroom.location';
-const UPDATE_OPTIONS = { accuracy: Accuracy.Highest, timeInterval: 2000, distanceInterval: 0 };
+const UPDATE_OPTIONS = {
+  accuracy: Accuracy.Highest,
+  timeInterval: 2000,
+  distanceInterval: 0,
+  // Declining Android's network location dialog would also refuse GPS. The dialog pauses the app,
+  // so a watch that starts in the foreground would show it again without end.
+  mayShowUserSettingsDialog: false,
+};
 
 const backgroundListeners = new Set<PositionListener>();
 /** Keeps the stop of one watch from overtaking the start of the next. */
