@@ -21,6 +21,12 @@ it('is available without a Google Maps key on iOS only', () => {
   expect(nativeMap.isAvailable).toBe(Platform.OS === 'ios');
 });
 
+it('leaves liteMode unset on an interactive map, so that it can be dark', () => {
+  render(<nativeMap.MapView initialRegion={REGION} />);
+
+  expect(screen.UNSAFE_getByType(MapView).props.liteMode).toBeUndefined();
+});
+
 it('reports a positive span across the antimeridian', () => {
   const onRegionChange = jest.fn();
   render(<nativeMap.MapView initialRegion={REGION} onRegionChange={onRegionChange} />);

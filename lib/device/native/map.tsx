@@ -40,7 +40,8 @@ function NativeMapView({
       userInterfaceStyle={dark ? 'dark' : 'light'}
       // Google Maps can take padding only once it is ready.
       mapPadding={isReady ? { top: 0, left: 0, right: 0, bottom: bottomInset } : undefined}
-      liteMode={isStatic}
+      // Android ignores `userInterfaceStyle` whenever `liteMode` is set, even to false.
+      liteMode={isStatic || undefined}
       scrollEnabled={!isStatic}
       zoomEnabled={!isStatic}
       // A region describes only a flat map with north at the top.
