@@ -16,5 +16,7 @@ export async function openPersistedStore<State>(
     }),
   );
   await store.persist.rehydrate();
+  // `rehydrate` hides a failed read, after which the next write would replace the stored state.
+  if (!store.persist.hasHydrated()) throw new Error(`The stored state "${name}" cannot be read.`);
   return store;
 }

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Image } from 'expo-image';
 
 import { listFolderTreeOptions } from '@/lib/api';
@@ -40,6 +41,12 @@ it("retains the source file of an inactive server's asset in the cleanup at laun
   await phone.restart();
 
   expect(files.deleteExpiredTemporaryFiles).toHaveBeenLastCalledWith([sourceUri]);
+});
+
+it('fails to start, instead of forgetting the servers, when their list cannot be read', async () => {
+  jest.mocked(AsyncStorage.getItem).mockRejectedValueOnce(new Error('EIO'));
+
+  await expect(phone.restart()).rejects.toThrow('"servers" cannot be read');
 });
 
 it('forgets cached data once the server refuses it', async () => {
