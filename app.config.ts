@@ -4,6 +4,7 @@ const APPLICATION_ID = 'app.fieldroom';
 const LIGHT_BACKGROUND = '#FFFCF5';
 const DARK_BACKGROUND = '#1C1C1E';
 
+const calendarPermission = 'Fieldroom adds the events that you choose to your calendar.';
 const cameraPermission = 'Fieldroom uses the camera to capture photos and videos and to go live.';
 const microphonePermission = 'Fieldroom uses the microphone for videos and live sessions.';
 const photosPermission = 'Fieldroom imports the photos and videos that you choose.';
@@ -19,9 +20,20 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSLocalNetworkUsageDescription:
+        'Fieldroom connects to your team’s server when it is on this network.',
+      // A backup holds the captures, which are keyed by the server ids in AsyncStorage.
+      RCTAsyncStorageExcludeFromBackup: false,
+    },
+  },
   android: {
     package: APPLICATION_ID,
+    // The WebRTC plugin adds this, but the app never draws over others.
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       backgroundColor: LIGHT_BACKGROUND,
@@ -53,8 +65,8 @@ const config: ExpoConfig = {
       'expo-calendar',
       {
         writeOnlyAccess: true,
-        writeOnlyCalendarPermission: 'Fieldroom adds the events that you choose to your calendar.',
-        calendarPermission: 'Fieldroom adds the events that you choose to your calendar.',
+        writeOnlyCalendarPermission: calendarPermission,
+        calendarPermission,
         remindersPermission: false,
       },
     ],

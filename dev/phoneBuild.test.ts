@@ -11,6 +11,7 @@ import { EXPO_CLI, EXPO_ENVIRONMENT } from './expo';
 const IOS_PERMISSIONS = [
   'CalendarsWriteOnlyAccess',
   'Camera',
+  'LocalNetwork',
   'LocationWhenInUse',
   'Microphone',
   'PhotoLibrary',
@@ -75,6 +76,10 @@ describe('the generated native projects', () => {
       assert.match(/UIBackgroundModes.*?<\/array>/s.exec(infoPlist)[0], new RegExp(mode));
     });
   }
+
+  it('include the server list in iOS backups', () => {
+    assert.match(infoPlist, /RCTAsyncStorageExcludeFromBackup<\/key>\s*<false\/>/);
+  });
 
   it('register the fieldroom scheme', () => {
     assert.match(infoPlist, /CFBundleURLSchemes<\/key>\s*<array>\s*<string>fieldroom</);
