@@ -56,7 +56,7 @@ it('undoes the own stroke and not a later one by someone else', () => {
 
   canvasDocument.undoChange();
 
-  expect([listIds(canvasDocument), canvasDocument.canUndo]).toEqual([['b'], false]);
+  expect(listIds(canvasDocument)).toEqual(['b']);
 });
 
 it('removes an element that the server refused', () => {

@@ -1,5 +1,6 @@
 import { addAsset, type NewAsset } from '@/lib/library/addAsset';
 import { fromDeviceAsset } from '@/lib/library/assetFields';
+import { createFolder } from '@/lib/library/folderCommands';
 import type { Destination } from '@/lib/library/types';
 import { getRuntime, type Runtime } from '@/lib/workspace/Runtime';
 
@@ -68,6 +69,11 @@ export class TestPhone {
     this.server.setReachable(isOnline);
     await this.workspace.connectivity.probeServer();
     await advanceTime();
+  }
+
+  async addLocalFolder(name: string, parentId: string | null = null) {
+    const folder = { storage: 'local', visibility: 'private', name, parentId } as const;
+    return { ...folder, id: await createFolder(this.workspace, folder) };
   }
 
   async addPhoto({

@@ -1,5 +1,4 @@
-import { AppState } from 'react-native';
-
+import { setAppState } from '@/testing/appState';
 import { advanceTime, TestPhone } from '@/testing/TestPhone';
 
 let phone: TestPhone;
@@ -52,10 +51,9 @@ it('skips the backoff when the network changes', async () => {
 });
 
 it('skips the backoff when the app returns to the foreground', async () => {
-  const [, handleAppState] = jest.mocked(AppState.addEventListener).mock.lastCall;
   phone.server.sockets[0].close(1006);
 
-  handleAppState('active');
+  await setAppState('active');
   await advanceTime(0);
 
   expect(phone.server.sockets).toHaveLength(2);

@@ -1,7 +1,7 @@
 import { advanceTime, TestPhone, toDestination } from '@/testing/TestPhone';
 
 import { copyAsset, deleteAssets, moveAssets } from './assetCommands';
-import { createFolder, moveFolderToServer } from './folderCommands';
+import { moveFolderToServer } from './folderCommands';
 import { mergeFolders } from './mergeFolders';
 import { discardEntry } from './recovery';
 
@@ -10,13 +10,8 @@ let localBin;
 
 beforeEach(async () => {
   phone = await TestPhone.start();
-  localBin = await createLocalFolder('Drafts');
+  localBin = await phone.addLocalFolder('Drafts');
 });
-
-async function createLocalFolder(name, parentId = null) {
-  const folder = { storage: 'local', visibility: 'private', name, parentId } as const;
-  return { ...folder, id: await createFolder(phone.workspace, folder) };
-}
 
 async function moveAsset(assetId, folder) {
   await moveAssets(phone.workspace, [phone.getAsset(assetId)], toDestination(folder));
@@ -41,7 +36,7 @@ it('uploads a local asset that moves to the server', async () => {
 });
 
 it('uploads a local folder with its subfolders and assets', async () => {
-  const child = await createLocalFolder('Pier', localBin.id);
+  const child = await phone.addLocalFolder('Pier', localBin.id);
   const assetId = await phone.addPhoto({ folder: child });
   const tree = mergeFolders({
     fetched: [],

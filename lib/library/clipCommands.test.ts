@@ -5,7 +5,6 @@ import { advanceTime, TestPhone, toDestination } from '@/testing/TestPhone';
 import { deleteAssets, moveAssets } from './assetCommands';
 import { addClip, listUnsentSources, uploadSources } from './clipCommands';
 import { exportOriginal, selectRemovableCopies } from './deviceCopies';
-import { createFolder } from './folderCommands';
 
 const VIDEO = { fileName: 'video.mp4', bytes: Buffer.from('video') };
 const RANGE = { startSeconds: 1, endSeconds: 3 };
@@ -15,8 +14,7 @@ let localBin;
 
 beforeEach(async () => {
   phone = await TestPhone.start();
-  const folder = { storage: 'local', visibility: 'private', name: 'Drafts', parentId: null };
-  localBin = { ...folder, id: await createFolder(phone.workspace, folder) };
+  localBin = await phone.addLocalFolder('Drafts');
 });
 
 async function addVideoAndClip(folder, sourceFields = {}) {
@@ -51,15 +49,24 @@ it('stores a local clip as a range of its source, with the source’s tags', asy
   });
 });
 
-it('has the server cut a clip made offline once its source has uploaded', async () => {
-  await phone.setOnline(false);
-  const { sourceId, clipId } = await addVideoAndClip(phone.bin);
+describe('a clip made offline, once the phone is online', () => {
+  let sourceId;
+  let clipId;
 
-  await phone.setOnline(true);
+  beforeEach(async () => {
+    await phone.setOnline(false);
+    ({ sourceId, clipId } = await addVideoAndClip(phone.bin));
+    await phone.setOnline(true);
+  });
 
-  expect(phone.server.assets.get(clipId)).toMatchObject({ sourceAssetId: sourceId, ...RANGE });
-  expect(phone.getAsset(clipId)).toBeUndefined();
-  expect(phone.readOriginal(sourceId)).toEqual(VIDEO.bytes);
+  it('is cut by the server from the uploaded source', () => {
+    expect(phone.server.assets.get(clipId)).toMatchObject({ sourceAssetId: sourceId, ...RANGE });
+  });
+
+  it('is removed from the phone without the file of its source', () => {
+    expect(phone.getAsset(clipId)).toBeUndefined();
+    expect(phone.readOriginal(sourceId)).toEqual(VIDEO.bytes);
+  });
 });
 
 it('uploads the source of a moved clip to the private bin', async () => {

@@ -18,7 +18,7 @@ beforeEach(async () => {
 });
 
 it('sends the tags of a local asset when it moves to the server', async () => {
-  const assetId = await phone.addPhoto({ folder: { id: randomUUID(), storage: 'local' } });
+  const assetId = await phone.addPhoto({ folder: await phone.addLocalFolder('Drafts') });
   await tagAssets(phone.workspace, [phone.getAsset(assetId)], attributeId, 'High');
 
   await moveAssets(phone.workspace, [phone.getAsset(assetId)], toDestination(phone.bin));

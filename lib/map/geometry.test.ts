@@ -27,17 +27,17 @@ it('excludes the far side of the globe from bounds across the antimeridian', () 
 });
 
 it('queries bounds that contain every visible location', () => {
-  const between = (min, max) =>
+  const generateDecimal = (min, max) =>
     fc.integer({ min: min * 1000, max: max * 1000 }).map((value) => value / 1000);
   const regions = fc.record({
-    lat: between(-60, 60),
-    lng: between(-180, 180),
-    latDelta: between(0.001, 50),
-    lngDelta: between(0.001, 360),
+    lat: generateDecimal(-60, 60),
+    lng: generateDecimal(-180, 180),
+    latDelta: generateDecimal(0.001, 50),
+    lngDelta: generateDecimal(0.001, 360),
   });
 
   fc.assert(
-    fc.property(regions, between(-0.499, 0.499), (region, offset) => {
+    fc.property(regions, generateDecimal(-0.499, 0.499), (region, offset) => {
       const location = {
         lat: region.lat + offset * region.latDelta,
         lng: wrapLongitude(region.lng + offset * region.lngDelta),

@@ -14,8 +14,7 @@ import { nativeReminders } from './reminders';
 import { nativeSecureStore } from './secureStore';
 import { nativeSharing } from './sharing';
 import { openSqlite } from './sqlite';
-import { nativeVideo } from './video';
-import { createVideoThumbnail } from './videoThumbnail';
+import { createVideoThumbnail, nativeVideo } from './video';
 import { nativeWebRtc } from './webrtc';
 
 export const nativeDevice: Device = {

@@ -15,7 +15,7 @@ const ANDROID_CODECS = ['h264', 'hevc', 'vp8', 'vp9'];
 const ASSUMED_FPS = 30;
 
 /** Resolves with null when the player cannot load the file. */
-export async function loadVideoMetadata(uri: string): Promise<SourceLoadEventPayload | null> {
+async function loadVideoMetadata(uri: string): Promise<SourceLoadEventPayload | null> {
   const player = createVideoPlayer(uri);
   try {
     return await new Promise((resolve) => {
@@ -27,13 +27,20 @@ export async function loadVideoMetadata(uri: string): Promise<SourceLoadEventPay
   }
 }
 
-export async function createFrameThumbnail(uri: string, seconds: number): Promise<Thumbnail> {
+async function createFrameThumbnail(uri: string, seconds: number): Promise<Thumbnail> {
   const fullSizeFrame = await getThumbnailAsync(uri, { time: Math.round(seconds * 1000) });
   try {
     return await createPhotoThumbnail(fullSizeFrame.uri);
   } finally {
     new File(fullSizeFrame.uri).delete();
   }
+}
+
+export async function createVideoThumbnail(uri: string): Promise<Thumbnail> {
+  const thumbnail = await createFrameThumbnail(uri, 0);
+  const metadata = await loadVideoMetadata(uri);
+  const durationMs = metadata && Math.round(metadata.duration * 1000);
+  return { ...thumbnail, source: { ...thumbnail.source, durationMs } };
 }
 
 export const nativeVideo: VideoDecoder = {
