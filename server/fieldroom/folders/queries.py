@@ -1,14 +1,17 @@
+from collections import defaultdict
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, func, select
+from sqlalchemy import ColumnElement, Select, any_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import with_expression
+from sqlalchemy.orm import aliased, with_expression
 
 from fieldroom.assets.models import Asset, AssetKind, UploadState
 from fieldroom.core.errors import NotFoundError
 from fieldroom.folders.models import Folder, LibraryItem
 from fieldroom.folders.visibility import is_visible_to
 from fieldroom.organisations.models import Member
+
+AncestorFolder = aliased(Folder)
 
 
 async def get_visible_folder(
@@ -22,6 +25,22 @@ async def get_visible_folder(
     if folder is None:
         raise NotFoundError("folder", folder_id)
     return folder
+
+
+async def fetch_path_names(
+    db: AsyncSession, is_selected: ColumnElement[bool]
+) -> dict[UUID, list[str]]:
+    """Map the id of each selected folder to the names from its bin down to itself."""
+    rows = await db.execute(
+        select(Folder.id, AncestorFolder.name)
+        .join(AncestorFolder, AncestorFolder.id == any_(Folder.path))
+        .where(is_selected)
+        .order_by(func.cardinality(AncestorFolder.path))
+    )
+    path_names = defaultdict(list)
+    for folder_id, name in rows:
+        path_names[folder_id].append(name)
+    return path_names
 
 
 def select_folder_summaries(member: Member) -> Select[Folder]:

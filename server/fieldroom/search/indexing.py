@@ -1,35 +1,17 @@
 """Updates the parts of an asset's search vector that come from other tables."""
 
-from collections import defaultdict
 from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Uuid, any_, func, literal, select, update
+from sqlalchemy import Uuid, any_, func, literal, select, update
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import aliased
 
 from fieldroom.assets.models import Asset
 from fieldroom.folders.models import Folder
+from fieldroom.folders.queries import fetch_path_names
 from fieldroom.search.tokens import build_vector
 from fieldroom.tags.models import Tag
-
-
-async def fetch_path_names(
-    db: AsyncSession, is_selected: ColumnElement[bool]
-) -> dict[UUID, list[str]]:
-    """Map the id of each selected folder to the names from its bin down to itself."""
-    ancestor = aliased(Folder)
-    rows = await db.execute(
-        select(Folder.id, ancestor.name)
-        .join(ancestor, ancestor.id == any_(Folder.path))
-        .where(is_selected)
-        .order_by(func.cardinality(ancestor.path))
-    )
-    path_names = defaultdict(list)
-    for folder_id, name in rows:
-        path_names[folder_id].append(name)
-    return path_names
 
 
 async def build_folder_vector(db: AsyncSession, folder: Folder) -> str:

@@ -1,4 +1,4 @@
-"""Adds to found assets what a result list shows about each match."""
+"""Loads the found assets, and what a result list shows about each match."""
 
 import asyncio
 from uuid import UUID
@@ -8,10 +8,21 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldroom.assets.models import Asset, AssetKind
 from fieldroom.assets.schemas import AssetRead
+from fieldroom.core.pagination import Page
 from fieldroom.folders.models import Folder
+from fieldroom.folders.queries import fetch_path_names
 from fieldroom.search.highlights import build_snippet, highlight_terms
-from fieldroom.search.indexing import fetch_path_names
 from fieldroom.search.schemas import SearchMatch, SearchResult, TextSegment
+
+
+async def load_assets(db: AsyncSession, page: Page[UUID]) -> Page[AssetRead]:
+    assets = {
+        asset.id: asset for asset in await db.scalars(select(Asset).where(Asset.id.in_(page.items)))
+    }
+    items = [
+        AssetRead.model_validate(assets[asset_id]) for asset_id in page.items if asset_id in assets
+    ]
+    return Page(items=items, next_cursor=page.next_cursor)
 
 
 async def build_results(

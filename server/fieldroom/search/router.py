@@ -1,4 +1,3 @@
-import time
 from typing import Annotated
 
 from fastapi import APIRouter, Query, Response
@@ -12,9 +11,10 @@ from fieldroom.folders.queries import get_visible_folder
 from fieldroom.organisations.dependencies import CurrentMember
 from fieldroom.organisations.models import Member
 from fieldroom.search.filters import Filtering
-from fieldroom.search.results import build_results
+from fieldroom.search.results import build_results, load_assets
 from fieldroom.search.schemas import SearchResult
-from fieldroom.search.service import AssetQuery, find_asset_ids, load_assets
+from fieldroom.search.service import AssetQuery, find_asset_ids
+from fieldroom.search.timing import report_server_timing
 from fieldroom.search.tokens import extract_terms
 
 router = APIRouter(tags=["search"])
@@ -51,8 +51,7 @@ async def search_assets(
             select(Member).where(Member.user_id == member.user_id, Member.org_id != member.org_id)
         )
     query = AssetQuery(members, asset_filter, paging, terms, admin_override=False)
-    start_time = time.perf_counter()
-    id_page = await find_asset_ids(db, query)
-    response.headers["Server-Timing"] = f"query;dur={(time.perf_counter() - start_time) * 1000:.2f}"
+    async with report_server_timing(db, response):
+        id_page = await find_asset_ids(db, query)
     page = await load_assets(db, id_page)
     return Page(items=await build_results(db, page.items, terms), next_cursor=page.next_cursor)

@@ -26,9 +26,9 @@ async def lock_attributes(db: AsyncSession, org_id: UUID, *, shared: bool = Fals
     await acquire_lock(db, f"attributes:{org_id}", shared=shared)
 
 
-async def list_attributes(db: AsyncSession, org_id: UUID) -> Sequence[Attribute]:
+async def list_attributes(db: AsyncSession, *org_ids: UUID) -> Sequence[Attribute]:
     attributes = await db.scalars(
-        select(Attribute).filter_by(org_id=org_id).order_by(Attribute.created_at)
+        select(Attribute).where(Attribute.org_id.in_(org_ids)).order_by(Attribute.created_at)
     )
     return attributes.all()
 

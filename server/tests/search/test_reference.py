@@ -1,5 +1,6 @@
 """Compares search with a naive implementation after seeded random edits through the API."""
 
+import math
 from dataclasses import dataclass
 from random import Random
 
@@ -142,9 +143,13 @@ async def search_all_pages(client, query):
     return asset_ids
 
 
-@pytest.mark.parametrize("seed", range(3))
-async def test_search_agrees_with_the_naive_reference(create_client, admin, monkeypatch, seed):
-    # A small window makes these few assets exercise both phases.
+@pytest.mark.parametrize("seed", range(2))
+@pytest.mark.parametrize("min_matches_for_scan", [0, math.inf], ids=["sort index", "GIN index"])
+async def test_search_agrees_with_the_naive_reference(
+    create_client, admin, monkeypatch, min_matches_for_scan, seed
+):
+    monkeypatch.setattr(service, "MIN_MATCHES_FOR_SCAN", min_matches_for_scan)
+    # With a small window, some scans fill their page and others fall back to the GIN index.
     monkeypatch.setattr(service, "SCAN_WINDOW_ROWS", 10)
     random = Random(seed)
     priority_id = await create_attribute(admin)

@@ -11,6 +11,10 @@ def search_titles(client, query, **params):
     return client.list_values("/search", "title", q=query, **params)
 
 
+async def join_organisation(client, org_id):
+    await insert_row(Member(org_id=org_id, user_id=client.member.user_id, role=Role.FIELD))
+
+
 def format_segments(segments):
     return "".join(
         f"[{segment['text']}]" if segment["isMatch"] else segment["text"] for segment in segments
@@ -21,6 +25,7 @@ def format_segments(segments):
     ("title", "query", "expected"),
     [
         ("Turbine 4 blade", "BLA turb", "[Turb]ine 4 [bla]de"),
+        ("Cable blade", "bl", "Cable [bl]ade"),
         ("IMG_2041.jpg", "IMG_2041", "[IMG]_[2041].jpg"),
         ("O’Brien farm", "O'Brien", "[O’Brien] farm"),
         ("Toit de l'Église", "eglise", "Toit de l'[Église]"),
@@ -29,6 +34,7 @@ def format_segments(segments):
         ("A & B", "a & b", "[A] & [B]"),
         ("북쪽교량점검", "교량", "북쪽[교량]점검"),
         ("風力タービン点検", "タービン", "風力[タービン]点検"),
+        ("A3大桥", "大桥", "A3[大桥]"),
         ("检查大桥", "桥", "检查大[桥]"),
         ("Опора МОСТА", "мост", "Опора [МОСТ]А"),
     ],
@@ -90,13 +96,30 @@ async def test_other_organisation_is_searched_only_for_its_member_on_request(
 ):
     await create_asset(await create_folder(foreign_admin.member), title="Buoy")
     if is_member:
-        await insert_row(
-            Member(
-                org_id=foreign_admin.member.org_id, user_id=field.member.user_id, role=Role.FIELD
-            )
-        )
+        await join_organisation(field, foreign_admin.member.org_id)
 
     assert await search_titles(field, "buoy", allOrganisations=is_widened) == expected
+
+
+@pytest.mark.parametrize("own_titles", ["AC", "ABC"])
+async def test_pages_merge_the_organisations_in_order(field, folder, foreign_admin, own_titles):
+    await join_organisation(field, foreign_admin.member.org_id)
+    foreign_folder = await create_folder(foreign_admin.member)
+    for title in "ABC":
+        await create_asset(folder if title in own_titles else foreign_folder, title=title)
+    params = {"allOrganisations": True, "sort": "title", "limit": 2}
+
+    first_page = await field.get_json("/search", q="photo", **params)
+
+    assert [item["title"] for item in first_page["items"]] == ["A", "B"]
+    assert await search_titles(field, "photo", cursor=first_page["nextCursor"], **params) == ["C"]
+
+
+async def test_private_asset_of_another_organisation_is_not_found(field, foreign_admin):
+    await join_organisation(field, foreign_admin.member.org_id)
+    await create_asset(await create_folder(foreign_admin.member, private=True), title="Buoy")
+
+    assert await search_titles(field, "buoy", allOrganisations=True) == []
 
 
 async def test_overlong_query_is_refused(field):
