@@ -6,7 +6,7 @@ from fieldroom.assets.queries import get_visible_asset
 from fieldroom.core.database import Database
 from fieldroom.organisations.dependencies import CurrentMember
 from fieldroom.uploads import service
-from fieldroom.uploads.form import read_chunk
+from fieldroom.uploads.form import open_chunk_form
 from fieldroom.uploads.schemas import ChunkForm, UploadProgress
 
 router = APIRouter(prefix="/assets/{asset_id}/upload", tags=["uploads"])
@@ -35,5 +35,6 @@ async def upload_chunk(
 ) -> UploadProgress:
     # Returns the connection to the pool: a chunk can take a minute to arrive on a weak link.
     await db.commit()
-    asset = await service.append_chunk(db, member, asset_id, await read_chunk(request))
+    async with open_chunk_form(request) as form:
+        asset = await service.append_chunk(db, member, asset_id, form)
     return UploadProgress(offset=asset.uploaded_bytes, upload_state=asset.upload_state)

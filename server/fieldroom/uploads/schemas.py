@@ -12,6 +12,10 @@ class ChunkForm(ApiModel):
     sha256: Annotated[str, StringConstraints(pattern=r"^[0-9a-fA-F]{64}$", to_lower=True)]
     chunk: UploadFile
 
+    @property
+    def size_bytes(self) -> int:
+        return self.chunk.size or 0
+
 
 class UploadProgress(ApiModel):
     offset: int

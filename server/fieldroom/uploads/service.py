@@ -1,7 +1,9 @@
 import asyncio
 import errno
 import hashlib
+from io import BufferedIOBase
 from pathlib import Path
+from typing import cast
 from uuid import UUID
 
 import aiofiles
@@ -16,37 +18,46 @@ from fieldroom.assets.queries import get_visible_asset, is_in_version_stack
 from fieldroom.assets.service import publish_asset_update
 from fieldroom.core.database import acquire_lock
 from fieldroom.core.errors import ConflictError, InvalidInputError, StorageFullError
+from fieldroom.core.limits import MIB
 from fieldroom.core.storage import locate_asset_files, sync_parent_directories, sync_to_disk
 from fieldroom.organisations.models import Member
 from fieldroom.processing.tasks import process_asset
 from fieldroom.trash.purge import purge_assets
-from fieldroom.uploads.form import Chunk
+from fieldroom.uploads.schemas import ChunkForm
 
 
 async def lock_upload(db: AsyncSession, asset_id: UUID) -> None:
     await acquire_lock(db, f"upload:{asset_id}")
 
 
-async def append_chunk(db: AsyncSession, member: Member, asset_id: UUID, chunk: Chunk) -> Asset:
-    """Store `chunk` durably. `uploaded_bytes`, not the file's size, is the upload's offset."""
-    digest = await asyncio.to_thread(hashlib.sha256, chunk.data)
+async def get_locked_asset(
+    db: AsyncSession, member: Member, asset_id: UUID, *, include_deleted: bool = False
+) -> Asset:
     await lock_upload(db, asset_id)
-    asset = await get_visible_asset(db, member, asset_id)
-    if asset.upload_state is UploadState.DONE or chunk.offset != asset.uploaded_bytes:
-        detail = f"offset is {chunk.offset}, but {asset.uploaded_bytes} bytes are stored."
+    return await get_visible_asset(db, member, asset_id, include_deleted=include_deleted)
+
+
+async def append_chunk(db: AsyncSession, member: Member, asset_id: UUID, form: ChunkForm) -> Asset:
+    """Store the chunk durably. `uploaded_bytes`, not the file's size, is the upload's offset."""
+    asset, digest = await asyncio.gather(
+        get_locked_asset(db, member, asset_id),
+        asyncio.to_thread(hashlib.file_digest, cast(BufferedIOBase, form.chunk.file), "sha256"),
+    )
+    if asset.upload_state is UploadState.DONE or form.offset != asset.uploaded_bytes:
+        detail = f"offset is {form.offset}, but {asset.uploaded_bytes} bytes are stored."
         raise ConflictError("upload_offset_mismatch", detail)
-    if chunk.offset + len(chunk.data) > asset.size_bytes:
+    if form.offset + form.size_bytes > asset.size_bytes:
         raise InvalidInputError("size_mismatch", f"chunk ends after sizeBytes {asset.size_bytes}.")
-    if digest.hexdigest() != chunk.sha256:
+    if digest.hexdigest() != form.sha256:
         raise InvalidInputError("checksum_mismatch", "sha256 does not match the bytes of chunk.")
 
     try:
-        await write_chunk(locate_asset_files(asset.file_key).original, chunk)
+        await write_chunk(locate_asset_files(asset.file_key).original, form)
     except OSError as error:
         if error.errno in (errno.ENOSPC, errno.EDQUOT):
             raise StorageFullError("storage_full", "The media directory is full.") from error
         raise
-    asset.uploaded_bytes += len(chunk.data)
+    asset.uploaded_bytes += form.size_bytes
     asset.upload_state = UploadState.UPLOADING
     if asset.uploaded_bytes == asset.size_bytes:
         await complete_upload(db, asset)
@@ -55,8 +66,7 @@ async def append_chunk(db: AsyncSession, member: Member, asset_id: UUID, chunk: 
 
 async def cancel_upload(db: AsyncSession, member: Member, asset_id: UUID) -> None:
     """Delete the row outright, so that its owner can create it again in another folder."""
-    await lock_upload(db, asset_id)
-    asset = await get_visible_asset(db, member, asset_id, include_deleted=True)
+    asset = await get_locked_asset(db, member, asset_id, include_deleted=True)
     member.require_ownership(asset)
     if asset.upload_state is UploadState.DONE and asset.deleted_at is None:
         raise ConflictError("upload_finished", f"The upload of asset {asset_id} has finished.")
@@ -65,13 +75,16 @@ async def cancel_upload(db: AsyncSession, member: Member, asset_id: UUID) -> Non
     await purge_assets(db, Asset.id == asset.id)
 
 
-async def write_chunk(path: Path, chunk: Chunk) -> None:
+async def write_chunk(path: Path, form: ChunkForm) -> None:
     await aiofiles.os.makedirs(path.parent, exist_ok=True)
-    async with aiofiles.open(path, "r+b" if chunk.offset else "wb") as file:
-        await file.seek(chunk.offset)
-        await file.write(chunk.data)
+    await form.chunk.seek(0)
+    async with aiofiles.open(path, "r+b" if form.offset else "wb") as file:
+        await file.seek(form.offset)
+        # A copy of the whole chunk would cost more in page faults than the write itself.
+        while block := await form.chunk.read(MIB):
+            await file.write(block)
     await asyncio.to_thread(sync_to_disk, path)
-    if chunk.offset == 0:
+    if form.offset == 0:
         await asyncio.to_thread(sync_parent_directories, path)
 
 

@@ -81,6 +81,16 @@ async def test_body_that_is_not_multipart_is_refused(field, asset_id):
     assert get_problem(response) == (422, "validation_failed")
 
 
+async def test_malformed_multipart_body_is_refused(field, asset_id):
+    response = await field.post(
+        f"/assets/{asset_id}/upload",
+        content=CONTENT,
+        headers={"Content-Type": "multipart/form-data; boundary=separator"},
+    )
+
+    assert get_problem(response) == (422, "validation_failed")
+
+
 async def test_other_member_cannot_upload_to_the_asset(admin, asset_id):
     assert get_problem(await admin.send_chunk(asset_id, CONTENT)) == (404, "asset_not_found")
 
