@@ -16,6 +16,9 @@ from fieldroom.health.router import API_VERSION
 from fieldroom.metrics.instruments import RequestMetricsMiddleware
 from fieldroom.realtime.hub import hub
 
+# Above what a page of rows or a broadcast allocates, so neither triggers a collection.
+GC_ALLOCATION_THRESHOLD = 20_000
+
 
 @asynccontextmanager
 async def run_event_relay(_app: FastAPI) -> AsyncIterator[None]:
@@ -37,6 +40,8 @@ def build_api() -> FastAPI:
         redoc_url=None,
         # A redirect would drop the sub-path that a reverse proxy strips.
         redirect_slashes=False,
+        # Spans hold full URLs, and a URL can hold a token.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
     )
     register_problem_handlers(api)
     for module_name in ("models", "frames"):
@@ -62,4 +67,5 @@ def create_app() -> FastAPI:
     app.add_middleware(RequestMetricsMiddleware)
     # Otherwise each full collection scans every imported module while all sockets wait.
     gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     return app
