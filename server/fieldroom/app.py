@@ -9,11 +9,11 @@ from pydantic.alias_generators import to_camel
 
 from fieldroom.core.body_limit import BodyLimitMiddleware
 from fieldroom.core.domains import import_domain_modules
-from fieldroom.core.logs import RequestLogMiddleware, configure_logging
+from fieldroom.core.logs import configure_logging
 from fieldroom.core.problems import Problem, register_problem_handlers
 from fieldroom.core.settings import get_settings
 from fieldroom.health.router import API_VERSION
-from fieldroom.metrics.instruments import RequestMetricsMiddleware
+from fieldroom.metrics.middleware import RequestRecorderMiddleware
 from fieldroom.realtime.hub import hub
 
 # Above what a page of rows or a broadcast allocates, so neither triggers a collection.
@@ -63,8 +63,7 @@ def create_app() -> FastAPI:
         allow_headers=["*"],
         expose_headers=["Location"],
     )
-    app.add_middleware(RequestLogMiddleware)
-    app.add_middleware(RequestMetricsMiddleware)
+    app.add_middleware(RequestRecorderMiddleware)
     # Otherwise each full collection scans every imported module while all sockets wait.
     gc.freeze()
     gc.set_threshold(GC_ALLOCATION_THRESHOLD)
