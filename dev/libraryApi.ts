@@ -1,5 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
 
+import { toFormData } from 'axios';
+
 import {
   type AssetCreate,
   createAsset,
@@ -7,7 +9,6 @@ import {
   type FolderCreate,
   getAsset,
   getProcessingStatus,
-  uploadChunk,
 } from '@/lib/api/generated';
 import { MAX_CHUNK_BYTES } from '@/lib/sync/ChunkSizer';
 
@@ -37,7 +38,7 @@ export async function addFolder(
 
 /** Uploads `file` as a new asset and returns its id. */
 export async function uploadAsset(
-  { client }: ApiMember,
+  { client, headers }: ApiMember,
   file: MediaFile,
   fields: Pick<AssetCreate, 'folderId' | 'title'> & Partial<AssetCreate>,
 ): Promise<string> {
@@ -50,13 +51,11 @@ export async function uploadAsset(
   };
   await createAsset({ client, body });
   for (let offset = 0; offset < file.buffer.length; offset += MAX_CHUNK_BYTES) {
-    const bytes = new Uint8Array(file.buffer.subarray(offset, offset + MAX_CHUNK_BYTES));
-    const sha256 = createHash('sha256').update(bytes).digest('hex');
-    await uploadChunk({
-      client,
-      path: { asset_id: body.id },
-      body: { offset, sha256, chunk: new Blob([bytes]) },
-    });
+    const bytes = file.buffer.subarray(offset, offset + MAX_CHUNK_BYTES);
+    // The generated client takes a Blob, which Node copies several times.
+    const form = toFormData({ offset, sha256: createHash('sha256').update(bytes).digest('hex') });
+    form.append('chunk', bytes, 'chunk');
+    await client.instance.post(`/assets/${body.id}/upload`, form, { headers });
   }
   return body.id;
 }
