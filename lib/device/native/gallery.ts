@@ -1,6 +1,9 @@
 import { Asset, AssetField, MediaType, Query, requestPermissionsAsync } from 'expo-media-library';
+import { Platform } from 'react-native';
 
 import type { Gallery } from '../gallery';
+
+const ANDROID_11_API_LEVEL = 30;
 
 /** Android derives the MIME type from the URI, and finds none if it has these characters. */
 function encodePunctuation(uri: string): string {
@@ -9,6 +12,9 @@ function encodePunctuation(uri: string): string {
 
 export const nativeGallery: Gallery = {
   async requestAccess(mode) {
+    // From Android 11 saving needs no permission, but the library would ask for photo locations.
+    const canAlwaysWrite = Platform.OS === 'android' && Platform.Version >= ANDROID_11_API_LEVEL;
+    if (mode === 'write' && canAlwaysWrite) return true;
     const permission = await requestPermissionsAsync(mode === 'write', ['photo', 'video']);
     return permission.granted || permission.accessPrivileges === 'limited';
   },
