@@ -2,8 +2,8 @@
 
 import math
 
-from sqlalchemy import ColumnElement, Float, and_, func, or_, select, true
-from sqlalchemy.dialects.postgresql import array
+from sqlalchemy import ColumnElement, Float, and_, func, literal, or_, select, true
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldroom.assets.models import Asset, UploadState
@@ -16,7 +16,7 @@ from fieldroom.search.conditions import (
     build_text_query,
 )
 from fieldroom.search.filters import AssetFilter
-from fieldroom.tags.models import Attribute
+from fieldroom.tags.attributes import list_attributes
 
 MAX_CELLS_PER_AXIS = 16
 MIN_CELL_DEGREES = 1e-7
@@ -26,8 +26,8 @@ async def build_map_condition(
     db: AsyncSession, member: Member, asset_filter: AssetFilter
 ) -> ColumnElement[bool]:
     """Match the assets on the member's map. The app adds its own unfinished uploads."""
-    attributes = await db.scalars(select(Attribute).where(Attribute.org_id == member.org_id))
-    text_query = build_text_query([], asset_filter.tags, attributes.all())
+    attributes = await list_attributes(db, member.org_id) if asset_filter.tags else []
+    text_query = build_text_query([], asset_filter.tags, attributes)
     return and_(
         is_visible_to(Asset, member),
         Asset.upload_state == UploadState.DONE,
@@ -67,7 +67,8 @@ async def fetch_clusters(
             math.floor(west * columns_per_degree), math.floor(east * columns_per_degree) + 1
         )
     }
-    columns = select(func.unnest(array(sorted(column_edges)), type_=Float).label("edge")).subquery()
+    edge_array = literal(sorted(column_edges), ARRAY(Float))
+    columns = select(func.unnest(edge_array, type_=Float).label("edge")).subquery()
     # One range per column makes the planner scan only the index, even when every asset is in view.
     cells = (
         select(
