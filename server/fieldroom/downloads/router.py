@@ -9,14 +9,13 @@ from fieldroom.assets.queries import get_uploaded_asset, get_visible_asset, requ
 from fieldroom.core.database import Database
 from fieldroom.core.errors import NotFoundError
 from fieldroom.core.files import build_file_response
-from fieldroom.core.limits import KIB
 from fieldroom.core.schemas import ApiModel
 from fieldroom.core.storage import AssetFiles, locate_asset_files
 from fieldroom.media.text import read_plain_text
 from fieldroom.organisations.dependencies import CurrentMember
 from fieldroom.organisations.models import Member
 
-TEXT_PREVIEW_BYTES = 4 * KIB
+TEXT_PREVIEW_LENGTH = 4000
 
 
 class TextPreview(ApiModel):
@@ -70,4 +69,4 @@ async def get_text_preview(db: Database, member: CurrentMember, asset_id: UUID) 
     if not asset.mime.startswith("text/"):
         raise NotFoundError("preview", asset_id)
     path = locate_asset_files(asset.file_key).original
-    return TextPreview(text=await asyncio.to_thread(read_plain_text, path, TEXT_PREVIEW_BYTES))
+    return TextPreview(text=await asyncio.to_thread(read_plain_text, path, TEXT_PREVIEW_LENGTH))

@@ -48,6 +48,8 @@ def iterate_sheet_rows(path: Path) -> Iterator[str]:
     with path.open("rb") as file:
         for sheet in openpyxl.load_workbook(file, read_only=True, data_only=True):
             yield sheet.title
+            # Some exporters declare too small a range, and cells outside it would be skipped.
+            sheet.reset_dimensions()
             for row in sheet.iter_rows(values_only=True):
                 yield " ".join(str(value) for value in row if value is not None)
 

@@ -5,6 +5,8 @@ import openpyxl
 import pptx
 import pytest
 
+from fieldroom.media.documents import MAX_TEXT_LENGTH, OFFICE_XML_PREFIX, extract_document_text
+
 # PDFium rebuilds the missing cross-reference table.
 PDF_TEMPLATE = b"""%%PDF-1.4
 1 0 obj <</Type /Catalog /Pages 2 0 R>> endobj
@@ -60,3 +62,40 @@ async def test_text_inside_a_document_is_found(field, folder, job_queue, build_d
     await job_queue.run_jobs()
 
     assert await field.list_values("/search", "id", q="gearb leak") == [asset_id]
+
+
+@pytest.fixture
+def extract_text(tmp_path):
+    def write_and_extract(data, mime="text/csv"):
+        path = tmp_path / "original"
+        path.write_bytes(data)
+        return extract_document_text(path, mime)
+
+    return write_and_extract
+
+
+@pytest.mark.parametrize("text", ["façade Łódź", "мост año", "encoding: latin1, café"])
+def test_short_utf_8_text_is_read_exactly(extract_text, text):
+    assert extract_text(text.encode()).strip() == text
+
+
+@pytest.mark.parametrize("encoding", ["utf-8", "utf-16"])
+@pytest.mark.parametrize("record", ["Café\n", "교"])
+def test_long_text_is_cut_at_the_limit(extract_text, record, encoding):
+    text = extract_text((record * (MAX_TEXT_LENGTH + 1)).encode(encoding))
+
+    assert (len(text), text[-len(record) :]) == (MAX_TEXT_LENGTH, record)
+
+
+def test_legacy_encoding_keeps_its_ascii_text(extract_text):
+    assert extract_text("Gearbox,80 °C".encode("cp1252")).strip() == "Gearbox,80 \ufffdC"
+
+
+def test_cell_outside_the_declared_range_of_a_sheet_is_read(extract_text):
+    workbook = openpyxl.Workbook()
+    workbook.active["C7"] = "Gearbox"
+    workbook.active.calculate_dimension = lambda: "A1:A1"
+
+    text = extract_text(save_to_bytes(workbook), f"{OFFICE_XML_PREFIX}.spreadsheetml.sheet")
+
+    assert "Gearbox" in text
