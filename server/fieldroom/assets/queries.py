@@ -31,6 +31,12 @@ async def get_uploaded_asset(db: AsyncSession, member: Member, asset_id: UUID) -
     return asset
 
 
+async def lock_copies(db: AsyncSession, file_key: UUID) -> list[Asset]:
+    """Return every asset whose original is `file_key`, locked until the transaction ends."""
+    statement = select(Asset).where(Asset.file_key == file_key).order_by(Asset.id)
+    return list(await db.scalars(statement.with_for_update(of=Asset, key_share=True)))
+
+
 def require_original(asset: Asset) -> Path:
     """Return the path of an uploaded asset's file. A clip has no size until it is rendered."""
     path = locate_asset_files(asset.file_key).original

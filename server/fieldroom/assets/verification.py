@@ -1,6 +1,5 @@
 """Compares the originals on disk with their sizes and hashes in the database."""
 
-import hashlib
 from dataclasses import dataclass
 from pathlib import Path
 from typing import Literal
@@ -11,6 +10,7 @@ from sqlalchemy import func, select
 from fieldroom.assets.models import Asset, AssetKind, UploadState
 from fieldroom.core.database import open_transaction
 from fieldroom.core.storage import locate_asset_files
+from fieldroom.media.files import compute_sha256
 
 FileStatus = Literal["intact", "missing", "altered", "unreadable"]
 
@@ -48,8 +48,7 @@ async def list_originals() -> list[Original]:
 def verify_original(original: Original) -> FileStatus:
     try:
         size_bytes = original.path.stat().st_size
-        with original.path.open("rb") as file:
-            sha256 = hashlib.file_digest(file, "sha256").hexdigest()
+        sha256 = compute_sha256(original.path)
     except FileNotFoundError:
         return "missing"
     except OSError:

@@ -66,14 +66,12 @@ def select_folder_summaries(member: Member) -> Select[Folder]:
     )
 
 
-def select_subtree_ids(folder: Folder) -> Select[UUID]:
-    """Select the ids of `folder` and its descendants, including those in the trash."""
-    return select(Folder.id).where(Folder.path.contains([folder.id])).correlate(None)
+def is_in_subtree_of(folder: Folder) -> ColumnElement[bool]:
+    """Match `folder` and its descendants, including those in the trash."""
+    return Folder.path.contains([folder.id])
 
 
 def build_subtree_conditions(folder: Folder) -> dict[type[LibraryItem], ColumnElement[bool]]:
     """Return, for each table, the condition that matches `folder` and everything below it."""
-    return {
-        Folder: Folder.path.contains([folder.id]),
-        Asset: Asset.folder_id.in_(select_subtree_ids(folder)),
-    }
+    folder_ids = select(Folder.id).where(is_in_subtree_of(folder)).correlate(None)
+    return {Folder: is_in_subtree_of(folder), Asset: Asset.folder_id.in_(folder_ids)}

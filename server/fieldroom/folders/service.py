@@ -10,7 +10,7 @@ from fieldroom.core.errors import ForbiddenError, InvalidInputError
 from fieldroom.core.events import publish_after_commit
 from fieldroom.core.limits import MAX_FOLDER_DEPTH
 from fieldroom.folders.models import Folder, Visibility
-from fieldroom.folders.queries import build_subtree_conditions, get_visible_folder
+from fieldroom.folders.queries import build_subtree_conditions, get_visible_folder, is_in_subtree_of
 from fieldroom.folders.schemas import FolderCreate, FolderUpdate, FolderUpdated
 from fieldroom.folders.visibility import build_item_audience
 from fieldroom.organisations.models import Member
@@ -82,7 +82,7 @@ async def move_folder(
     if folder.id in parent_path:
         raise InvalidInputError("folder_cycle", "parentId is the folder or one of its descendants.")
     previous_depth = folder.depth
-    for descendant in await db.scalars(select(Folder).where(Folder.path.contains([folder.id]))):
+    for descendant in await db.scalars(select(Folder).where(is_in_subtree_of(folder))):
         descendant.path = [*parent_path, *descendant.path[previous_depth:]]
         if descendant.deleted_at is None:
             check_depth(descendant)

@@ -36,7 +36,7 @@ def build_clip_arguments(source: Path, video: VideoInfo, frames: range, output: 
     filters = [
         f"trim=start_pts={start_pts}:end_pts={end_pts}",
         "setpts=PTS-STARTPTS",
-        build_sdr_filter(video, *scale_to_even_size(video, 1)),
+        build_sdr_filter(video, *scale_to_even_size(video.size, 1)),
     ]
     audio_arguments = build_audio_arguments(
         video.convert_to_seconds(start_pts), video.convert_to_seconds(end_pts)

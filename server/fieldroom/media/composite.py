@@ -9,12 +9,11 @@ from fieldroom.media.recorded_parts import (
     MP4_ENCODING,
     RENDER_TIMEOUT_SECONDS,
     VIDEO_ENCODING,
-    Size,
     TimedMedia,
     build_background_source,
     build_fit_filter,
-    scale_size,
 )
+from fieldroom.media.videos import Size, scale_to_even_size
 
 MAX_LONG_EDGE = 1920
 
@@ -37,7 +36,7 @@ def build_grid_filters(videos: list[TimedMedia], start_time: float) -> tuple[lis
     row_count = math.ceil(cell_count / column_count)
     source_size = next((video.size for video in videos if video.size), AUDIO_ONLY_SIZE)
     long_edge = max(source_size[0] * column_count, source_size[1] * row_count)
-    width, height = scale_size(source_size, min(MAX_LONG_EDGE / long_edge, 1))
+    width, height = scale_to_even_size(source_size, min(MAX_LONG_EDGE / long_edge, 1))
     grid_size = (width * column_count, height * row_count)
 
     filters = [f"{build_background_source(grid_size)}[layer0]"]

@@ -29,10 +29,10 @@ class Rendition:
 
 def plan_renditions(video: VideoInfo) -> list[Rendition]:
     """Return the renditions in ascending size. None is larger than `video`."""
-    source_short_edge = min(video.width, video.height)
+    source_short_edge = min(video.size)
     kbps_by_size: dict[tuple[int, int], int] = {}
     for short_edge, max_kbps in MAX_KBPS_BY_SHORT_EDGE.items():
-        size = scale_to_even_size(video, min(short_edge / source_short_edge, 1))
+        size = scale_to_even_size(video.size, min(short_edge / source_short_edge, 1))
         kbps_by_size.setdefault(size, max_kbps)
     return [Rendition(*size, max_kbps) for size, max_kbps in kbps_by_size.items()]
 

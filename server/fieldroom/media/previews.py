@@ -1,11 +1,10 @@
 """Writes the two JPEG derivatives that lists and the viewer show."""
 
 from pathlib import Path
-from uuid import uuid4
 
 from PIL import Image, ImageStat
 
-from fieldroom.core.storage import sync_to_disk
+from fieldroom.media.files import replace_atomically
 
 # Lower bounds: sizes are reduced by whole factors, which is several times faster than resampling.
 PREVIEW_LONG_EDGE = 1440
@@ -22,8 +21,5 @@ def write_previews(image: Image.Image, *, preview_path: Path, thumbnail_path: Pa
 
 
 def write_jpeg(image: Image.Image, path: Path, quality: int = JPEG_QUALITY) -> None:
-    """Replace `path` atomically, so a repeated job never exposes a partial file."""
-    temporary_path = path.with_name(f"{uuid4().hex}.tmp")
-    image.save(temporary_path, "JPEG", quality=quality)
-    sync_to_disk(temporary_path)
-    temporary_path.replace(path)
+    with replace_atomically(path) as temporary_path:
+        image.save(temporary_path, "JPEG", quality=quality)

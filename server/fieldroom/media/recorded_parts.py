@@ -7,6 +7,7 @@ from tempfile import TemporaryDirectory
 
 from fieldroom.media.commands import build_input_arguments, run_media_command
 from fieldroom.media.errors import UnreadableMediaError
+from fieldroom.media.videos import Size, scale_to_even_size
 
 FRAME_RATE = 30
 LONG_EDGE = 1280
@@ -15,8 +16,6 @@ BACKGROUND_COLOR = "0x1C1C1E"
 RENDER_TIMEOUT_SECONDS = 12 * 3600
 VIDEO_ENCODING = ["-c:v", "libx264", "-preset", "veryfast", "-g", "60", "-pix_fmt", "yuv420p"]
 MP4_ENCODING = ["-c:a", "aac", "-movflags", "+faststart"]
-
-Size = tuple[int, int]
 
 
 @dataclass(frozen=True)
@@ -42,12 +41,6 @@ def probe_part(path: Path, start_time: float) -> TimedMedia:
     video = streams.get("video")
     size = (video["width"], video["height"]) if video else None
     return TimedMedia(path, start_time, start_time + duration, size, "audio" in streams)
-
-
-def scale_size(size: Size, factor: float) -> Size:
-    """Round to even numbers, which 4:2:0 video requires."""
-    width, height = (max(round(length * factor / 2), 1) * 2 for length in size)
-    return width, height
 
 
 def build_fit_filter(size: Size) -> str:
@@ -83,7 +76,7 @@ def join_parts(parts: list[TimedMedia], output_path: Path) -> TimedMedia:
     """Keep the gaps between `parts`, so that a position in the video maps to a capture time."""
     start_time, end_time = parts[0].start_time, parts[-1].end_time
     source_size = max(parts, key=lambda part: part.end_time - part.start_time).size
-    size = source_size and scale_size(source_size, LONG_EDGE / max(source_size))
+    size = source_size and scale_to_even_size(source_size, LONG_EDGE / max(source_size))
     boundary_times = [*(part.start_time for part in parts), end_time]
     boundary_frames = [round((time - start_time) * FRAME_RATE) for time in boundary_times]
     with TemporaryDirectory(dir=output_path.parent) as directory:

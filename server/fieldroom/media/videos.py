@@ -17,6 +17,8 @@ TONE_MAP_FILTER = (
     "tonemap=mobius:desat=0,zscale=t=bt709:m=bt709:r=tv,format=yuv420p"
 )
 
+Size = tuple[int, int]
+
 
 @dataclass(frozen=True)
 class VideoInfo:
@@ -31,6 +33,10 @@ class VideoInfo:
     time_base: Fraction
     # The ascending PTS of every frame, followed by the PTS at which the last frame ends.
     boundary_pts: list[int]
+
+    @property
+    def size(self) -> Size:
+        return self.width, self.height
 
     @property
     def frame_count(self) -> int:
@@ -113,9 +119,9 @@ def list_frame_boundaries(stream: dict[str, Any], packets: list[dict[str, Any]])
     return [*frame_pts, end_pts]
 
 
-def scale_to_even_size(video: VideoInfo, scale: float) -> tuple[int, int]:
+def scale_to_even_size(size: Size, scale: float) -> Size:
     """Round down to the even sizes that 4:2:0 chroma subsampling requires."""
-    width, height = (max(round(edge * scale) // 2, 1) * 2 for edge in (video.width, video.height))
+    width, height = (max(round(edge * scale) // 2, 1) * 2 for edge in size)
     return width, height
 
 
@@ -132,7 +138,7 @@ def build_h264_arguments(fps: float) -> list[str]:
 
 
 def decode_first_frame(path: Path, video: VideoInfo, max_long_edge: int) -> Image.Image:
-    size = scale_to_even_size(video, min(max_long_edge / max(video.width, video.height), 1))
+    size = scale_to_even_size(video.size, min(max_long_edge / max(video.size), 1))
     output = run_media_command(
         [
             *["ffmpeg", "-v", "error", *build_input_arguments(path)],

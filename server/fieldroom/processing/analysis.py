@@ -1,6 +1,5 @@
 """Derives an asset's metadata and previews from its original. No database access."""
 
-import hashlib
 from dataclasses import dataclass
 from zoneinfo import ZoneInfo
 
@@ -12,6 +11,7 @@ from fieldroom.assets.models import Asset, AssetKind
 from fieldroom.core.storage import AssetFiles, locate_asset_files
 from fieldroom.media.documents import extract_document_text
 from fieldroom.media.errors import UnreadableMediaError
+from fieldroom.media.files import compute_sha256
 from fieldroom.media.images import decode_photo
 from fieldroom.media.metadata import EmbeddedMetadata, read_embedded_metadata
 from fieldroom.media.pdf import render_first_page
@@ -47,8 +47,7 @@ class Analysis:
 
 def analyse_asset(asset: Asset) -> Analysis:
     files = locate_asset_files(asset.file_key)
-    with files.original.open("rb") as original:
-        sha256 = hashlib.file_digest(original, "sha256").hexdigest()
+    sha256 = compute_sha256(files.original)
     embedded = read_embedded_metadata(files.original, ZoneInfo(asset.time_zone))
     mime = embedded.mime if embedded.mime in KINDS_BY_MIME else asset.mime
     try:

@@ -7,6 +7,7 @@ from pathlib import Path
 from uuid import UUID, uuid4
 
 from fieldroom.assets.models import Asset, ProcessingState
+from fieldroom.assets.queries import lock_copies
 from fieldroom.assets.service import publish_asset_update
 from fieldroom.core.database import open_transaction
 from fieldroom.core.storage import locate_asset_files, sync_parent_directories, sync_to_disk
@@ -17,7 +18,6 @@ from fieldroom.media.video_index import load_video_info
 from fieldroom.processing.leases import (
     StepFailedError,
     build_job_update,
-    lock_copies,
     record_progress,
 )
 from fieldroom.processing.models import MediaJob, ProcessingFailure

@@ -7,11 +7,11 @@ from datetime import timedelta
 from uuid import UUID
 
 import structlog
-from sqlalchemy import Update, select, update
+from sqlalchemy import Update, update
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldroom.assets.models import Asset, ProcessingState
+from fieldroom.assets.models import ProcessingState
+from fieldroom.assets.queries import lock_copies
 from fieldroom.assets.service import publish_asset_update
 from fieldroom.core.clock import get_utc_now
 from fieldroom.core.database import open_transaction
@@ -116,9 +116,3 @@ async def record_failure(job: MediaJob, failure: ProcessingFailure) -> None:
         await db.execute(
             build_job_update(job).values(state=ProcessingState.FAILED, failure=failure)
         )
-
-
-async def lock_copies(db: AsyncSession, file_key: UUID) -> list[Asset]:
-    """Return every asset whose original is `file_key`, locked until the transaction ends."""
-    statement = select(Asset).where(Asset.file_key == file_key).order_by(Asset.id)
-    return list(await db.scalars(statement.with_for_update(of=Asset, key_share=True)))

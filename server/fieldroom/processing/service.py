@@ -2,8 +2,8 @@ from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldroom.assets.models import Asset, ProcessingState
+from fieldroom.assets.queries import lock_copies
 from fieldroom.assets.service import publish_asset_update
-from fieldroom.processing.leases import lock_copies
 from fieldroom.processing.models import MediaJob, ProcessingStep
 from fieldroom.processing.schemas import ProcessingStatus
 from fieldroom.processing.tasks import enqueue_processing, enqueue_transcode, is_unrendered_clip

@@ -8,6 +8,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldroom.assets.models import Asset, AssetKind, ProcessingState, UploadState
+from fieldroom.assets.queries import lock_copies
 from fieldroom.assets.service import publish_asset_update
 from fieldroom.core.clock import get_utc_now
 from fieldroom.core.database import open_transaction
@@ -15,7 +16,7 @@ from fieldroom.core.jobs import Queue, define_job, define_periodic_job
 from fieldroom.core.storage import locate_asset_files
 from fieldroom.processing.analysis import analyse_asset
 from fieldroom.processing.encoding import encode_clip, encode_renditions
-from fieldroom.processing.leases import StepFailedError, lock_copies, run_step
+from fieldroom.processing.leases import StepFailedError, run_step
 from fieldroom.processing.models import MediaJob, ProcessingFailure, ProcessingStep
 from fieldroom.processing.results import apply_analysis, update_derived_assets
 

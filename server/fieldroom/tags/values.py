@@ -45,9 +45,9 @@ def parse_tag_value(attribute: Attribute, text: str) -> str:
                 return parse_choice(text, attribute.choices)
             case AttributeType.TEXT:
                 return text
-    except ValueError as expected:
-        detail = f"Attribute {attribute.name} takes {expected}, not {text!r}."
-        raise InvalidInputError("invalid_tag_value", detail) from expected
+    except ValueError as error:
+        detail = f"Attribute {attribute.name} takes {error}, not {text!r}."
+        raise InvalidInputError("invalid_tag_value", detail) from error
 
 
 def build_tag_token(attribute: Attribute, value: str) -> str:

@@ -4,7 +4,7 @@ from fastapi import APIRouter
 
 from fieldroom.assets.models import Asset
 from fieldroom.core.database import Database
-from fieldroom.core.pagination import Page, Paging, fetch_page
+from fieldroom.core.pagination import Page, Paging
 from fieldroom.folders.models import Folder
 from fieldroom.folders.schemas import FolderRead
 from fieldroom.organisations.dependencies import CurrentMember
@@ -43,25 +43,11 @@ async def restore_folder(db: Database, member: CurrentMember, folder_id: UUID) -
 async def list_trashed_assets(
     db: Database, member: CurrentMember, paging: Paging
 ) -> Page[TrashedAsset]:
-    return await fetch_page(
-        db,
-        service.select_restorable(Asset, member),
-        paging,
-        keys=[Asset.deleted_at, Asset.id],
-        descending=True,
-        serialize=TrashedAsset.model_validate,
-    )
+    return await service.list_restorable(db, member, paging, Asset, TrashedAsset)
 
 
 @router.get("/trash/folders")
 async def list_trashed_folders(
     db: Database, member: CurrentMember, paging: Paging
 ) -> Page[TrashedFolder]:
-    return await fetch_page(
-        db,
-        service.select_restorable(Folder, member),
-        paging,
-        keys=[Folder.deleted_at, Folder.id],
-        descending=True,
-        serialize=TrashedFolder.model_validate,
-    )
+    return await service.list_restorable(db, member, paging, Folder, TrashedFolder)

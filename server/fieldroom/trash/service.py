@@ -1,7 +1,7 @@
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, select, update
+from sqlalchemy import ColumnElement, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldroom.activity.models import Action
@@ -11,6 +11,8 @@ from fieldroom.assets.queries import get_visible_asset, is_in_version_stack
 from fieldroom.assets.service import move_asset, publish_asset_update
 from fieldroom.core.clock import get_utc_now
 from fieldroom.core.errors import ConflictError
+from fieldroom.core.pagination import Page, PageRequest, fetch_page
+from fieldroom.core.schemas import ApiModel
 from fieldroom.folders.models import Folder, LibraryItem
 from fieldroom.folders.queries import build_subtree_conditions, get_visible_folder
 from fieldroom.folders.service import (
@@ -24,7 +26,7 @@ from fieldroom.folders.visibility import is_visible_to
 from fieldroom.organisations.models import Member
 from fieldroom.organisations.permissions import Permission
 
-ItemT = TypeVar("ItemT", bound=LibraryItem)
+SchemaT = TypeVar("SchemaT", bound=ApiModel)
 
 
 class FolderInTrashError(ConflictError):
@@ -32,15 +34,29 @@ class FolderInTrashError(ConflictError):
         super().__init__("folder_in_trash", f"The folder that contains {item.id} is in the trash.")
 
 
-def select_restorable(model: type[ItemT], member: Member) -> Select[ItemT]:
+async def list_restorable(
+    db: AsyncSession,
+    member: Member,
+    paging: PageRequest,
+    model: type[LibraryItem],
+    schema: type[SchemaT],
+) -> Page[SchemaT]:
+    """List the items that `member` may restore, the most recently deleted first."""
     statement = select(model).where(
         is_visible_to(model, member, include_deleted=True),
         model.deleted_at.is_not(None),
         model.deletion_root_id == model.id,
     )
-    if member.has_permission(Permission.MANAGE_ALL_CONTENT):
-        return statement
-    return statement.where(model.owner_id == member.user_id)
+    if not member.has_permission(Permission.MANAGE_ALL_CONTENT):
+        statement = statement.where(model.owner_id == member.user_id)
+    return await fetch_page(
+        db,
+        statement,
+        paging,
+        keys=[model.deleted_at, model.id],
+        descending=True,
+        serialize=schema.model_validate,
+    )
 
 
 async def mark_deleted(
