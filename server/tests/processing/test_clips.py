@@ -24,7 +24,7 @@ from tests.support.videos import (
 FRAME_COUNT = 90
 
 
-async def test_acceptance_5_frames_30_to_90_at_30_fps_make_a_two_second_clip(
+async def test_frames_30_to_90_at_30_fps_make_a_two_second_clip(
     field, upload_video, request_clip, job_queue, tmp_path
 ):
     source_id = await upload_video(generate_numbered_video(tmp_path / "v.mp4", frame_count=300))

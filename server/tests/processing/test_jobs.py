@@ -78,6 +78,15 @@ async def test_retry_completes_a_job_that_failed_on_a_full_disk(
     assert (await fetch_status())["state"] == "done"
 
 
+async def test_lost_analysis_is_requeued(fetch_status, job_queue, requeue_jobs):
+    job_queue.calls.clear()
+
+    await requeue_jobs()
+    await job_queue.run_jobs()
+
+    assert (await fetch_status())["state"] == "done"
+
+
 async def test_lost_transcode_is_requeued(fetch_status, job_queue, requeue_jobs):
     await job_queue.run_jobs(Queue.THUMBNAILS)
     job_queue.calls.clear()

@@ -74,20 +74,21 @@ async def test_variable_rate_rendition_keeps_every_frame_once(transcode_video, t
 
 
 async def test_video_is_playable_from_its_first_segment(
-    field, upload_video, job_queue, monkeypatch, tmp_path
+    field, numbered_video_id, job_queue, monkeypatch
 ):
-    asset_id = await upload_video(generate_numbered_video(tmp_path / "v.mp4", frame_count=900))
     playlists = []
 
     async def read_playlist(_file_key):
-        asset = await field.get_json(f"/assets/{asset_id}")
+        asset = await field.get_json(f"/assets/{numbered_video_id}")
         [playlist_url] = await list_playlist_urls(field, asset["playbackUrl"])
         playlists.append((await field.get(playlist_url)).text)
         raise InterruptedError
 
+    # An endless input keeps the transcode unfinished, however slowly the test runs.
+    endless_input = ["-stream_loop", "-1", "-readrate", "4"]
     build_arguments = encoding.build_hls_arguments
     monkeypatch.setattr(
-        encoding, "build_hls_arguments", lambda *args: ["-readrate", "4", *build_arguments(*args)]
+        encoding, "build_hls_arguments", lambda *args: [*endless_input, *build_arguments(*args)]
     )
     monkeypatch.setattr(encoding, "publish_file_update", read_playlist)
 
