@@ -17,15 +17,11 @@ from fieldroom.search.conditions import (
     build_text_query,
     find_attributes,
 )
-from fieldroom.search.estimates import estimate_match_count
+from fieldroom.search.estimates import estimate_scan_limit
 from fieldroom.search.filters import ATTRIBUTE_SORT_PREFIX, AssetFilter
 from fieldroom.search.ordering import INDEXED_SORT_COLUMNS, build_attribute_keys
 from fieldroom.tags.attributes import list_attributes
 from fieldroom.tags.models import Attribute, Tag
-
-# Fetching this many matches through the GIN index costs about as much as scanning the window.
-MIN_MATCHES_FOR_SCAN = 4000
-SCAN_WINDOW_ROWS = 10_000
 
 
 @dataclass(frozen=True)
@@ -98,11 +94,11 @@ async def fetch_by_column(
 
     remaining = order_after_cursor(candidates, query.paging, keys, query.asset_filter.is_descending)
     query = replace(query, paging=replace(query.paging, cursor=None))
-    if await estimate_match_count(db, text_query) >= MIN_MATCHES_FOR_SCAN:
+    if scan_limit := await estimate_scan_limit(db, text_query, query.paging.limit):
         window = (
             remaining.add_columns(sort_column.label("sort_key"), is_match.label("is_match"))
             .where(Asset.org_id == member.org_id)
-            .limit(SCAN_WINDOW_ROWS)
+            .limit(scan_limit)
             .subquery()
         )
         window_matches = select(window.c.id).where(window.c.is_match)

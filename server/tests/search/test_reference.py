@@ -1,8 +1,8 @@
 """Compares search with a naive implementation after seeded random edits through the API."""
 
-import math
 from dataclasses import dataclass
 from random import Random
+from unittest.mock import AsyncMock
 
 import pytest
 
@@ -144,13 +144,12 @@ async def search_all_pages(client, query):
 
 
 @pytest.mark.parametrize("seed", range(2))
-@pytest.mark.parametrize("min_matches_for_scan", [0, math.inf], ids=["sort index", "GIN index"])
+# With 10 rows, some scans fill their page and the others fall back to the GIN index.
+@pytest.mark.parametrize("scan_limit", [0, 10])
 async def test_search_agrees_with_the_naive_reference(
-    create_client, admin, monkeypatch, min_matches_for_scan, seed
+    create_client, admin, monkeypatch, scan_limit, seed
 ):
-    monkeypatch.setattr(service, "MIN_MATCHES_FOR_SCAN", min_matches_for_scan)
-    # With a small window, some scans fill their page and others fall back to the GIN index.
-    monkeypatch.setattr(service, "SCAN_WINDOW_ROWS", 10)
+    monkeypatch.setattr(service, "estimate_scan_limit", AsyncMock(return_value=scan_limit))
     random = Random(seed)
     priority_id = await create_attribute(admin)
     clients = [admin, await create_client(Role.FIELD)]
