@@ -10,7 +10,7 @@ from sqlalchemy.types import TypeEngine
 from fieldroom.auth.models import User
 from fieldroom.core.clock import get_utc_now
 from fieldroom.folders.models import Folder, LibraryItem
-from fieldroom.search.tokens import build_sort_key, build_vector
+from fieldroom.search.tokens import build_document_vector, build_label_vector, build_sort_key
 from fieldroom.tags.models import Tag
 
 
@@ -124,13 +124,13 @@ class Asset(LibraryItem):
     @validates("title", "file_name")
     def index_name(self, column_name: str, value: str) -> str:
         names = {"title": self.title or "", "file_name": self.file_name or "", column_name: value}
-        self.name_vector = build_vector(*names.values())
+        self.name_vector = build_label_vector(*names.values())
         self.sort_title = build_sort_key(names["title"])
         return value
 
     @validates("document_text")
     def index_document_text(self, _column_name: str, value: str) -> str:
-        self.text_vector = build_vector(value)
+        self.text_vector = build_document_vector(value)
         return value
 
 

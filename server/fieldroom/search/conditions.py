@@ -9,6 +9,7 @@ from sqlalchemy.dialects.postgresql import TSQUERY
 from fieldroom.assets.models import SEARCH_VECTOR, Asset
 from fieldroom.core.errors import InvalidInputError
 from fieldroom.search.filters import AssetFilter
+from fieldroom.search.tokens import build_term_query
 from fieldroom.tags.models import Attribute
 from fieldroom.tags.values import build_tag_token, parse_tag_value
 
@@ -42,7 +43,7 @@ def build_text_query(terms: list[str], tags: list[str], attributes: Sequence[Att
         matches = find_attributes(attributes, name)
         tokens_by_attribute[matches[0]] += build_tag_tokens(matches, text)
     alternatives = [f"({' | '.join(tokens)})" for tokens in tokens_by_attribute.values()]
-    return " & ".join([f"{term}:*" for term in terms] + alternatives)
+    return " & ".join([build_term_query(term) for term in terms] + alternatives)
 
 
 def build_range_conditions(asset_filter: AssetFilter) -> list[ColumnElement[bool]]:

@@ -10,20 +10,22 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from fieldroom.assets.models import Asset
 from fieldroom.folders.models import Folder
 from fieldroom.folders.queries import fetch_path_names, is_in_subtree_of
-from fieldroom.search.tokens import build_vector
+from fieldroom.search.tokens import build_label_vector
 from fieldroom.tags.models import Tag
 
 
 async def build_folder_vector(db: AsyncSession, folder: Folder) -> str:
     path_names = await fetch_path_names(db, Folder.id == folder.id)
-    return build_vector(*path_names[folder.id])
+    return build_label_vector(*path_names[folder.id])
 
 
 async def reindex_folder_subtree(db: AsyncSession, folder: Folder) -> None:
     path_names = await fetch_path_names(db, is_in_subtree_of(folder))
     for folder_id, names in path_names.items():
         await db.execute(
-            update(Asset).filter_by(folder_id=folder_id).values(folder_vector=build_vector(*names))
+            update(Asset)
+            .filter_by(folder_id=folder_id)
+            .values(folder_vector=build_label_vector(*names))
         )
 
 

@@ -2,6 +2,7 @@
 
 PostgreSQL's parser depends on the database's locale, keeps `IMG_2041.jpg` as one token and does
 not segment CJK text, so tokens are built here and passed as tsvector and tsquery literals.
+Words hold only letters and digits, so none needs quoting.
 """
 
 import re
@@ -59,9 +60,27 @@ def extract_tokens(*texts: str) -> list[str]:
     return list(dict.fromkeys(extract_terms(text) + split_words(folded) + last_characters))
 
 
-def build_vector(*texts: str) -> str:
-    """Return a tsvector literal. Tokens hold only letters and digits, so none needs quoting."""
-    return " ".join(extract_tokens(*texts)).encode()[:MAX_VECTOR_BYTES].decode(errors="ignore")
+def extract_label_tokens(*texts: str) -> list[str]:
+    """Return the tokens of a name or a tag value: `blade` is indexed as `=blade` and `blad`.
+
+    GIN reads every entry of the tokens that a prefix matches, but can skip through those of an
+    exact token. This form lets a fully typed word match only the latter.
+    """
+    forms = (form for token in extract_tokens(*texts) for form in (f"={token}", token[:-1]))
+    return list(dict.fromkeys(form for form in forms if form))
+
+
+def build_term_query(term: str) -> str:
+    """Return the tsquery literal that matches a word of a label or a document by its prefix."""
+    return f"(={term} | {term}:*)"
+
+
+def build_label_vector(*texts: str) -> str:
+    return " ".join(extract_label_tokens(*texts))
+
+
+def build_document_vector(text: str) -> str:
+    return " ".join(extract_tokens(text)).encode()[:MAX_VECTOR_BYTES].decode(errors="ignore")
 
 
 def build_sort_key(text: str) -> str:

@@ -11,7 +11,7 @@ from fieldroom.core.database import acquire_lock
 from fieldroom.organisations.models import Member
 from fieldroom.organisations.permissions import Permission
 from fieldroom.search.indexing import reindex_tags
-from fieldroom.search.tokens import build_sort_key, extract_tokens
+from fieldroom.search.tokens import build_sort_key, extract_label_tokens
 from fieldroom.tags.attributes import get_attribute, lock_attributes
 from fieldroom.tags.models import Tag
 from fieldroom.tags.values import build_tag_token, parse_tag_value
@@ -40,7 +40,7 @@ async def set_tag(
         return tag
     tag.value = value
     tag.sort_text = build_sort_key(value)
-    tag.tokens = [build_tag_token(attribute, value), *extract_tokens(value)]
+    tag.tokens = [build_tag_token(attribute, value), *extract_label_tokens(value)]
     db.add(tag)
     await reindex_tags(db, [asset.id])
     record_activity(

@@ -48,7 +48,16 @@ async def test_title_is_found_and_highlighted(field, folder, title, query, expec
     assert format_segments(match["title"]) == expected
 
 
-@pytest.mark.parametrize("query", ["%", "_", "' | !", "\\", "\0", "lade", "blade:* | x"])
+@pytest.mark.parametrize("query", ["b", "blad", "blade", "4"])
+@pytest.mark.parametrize("column_name", ["title", "document_text", "folder_vector"])
+async def test_word_is_found_by_each_of_its_prefixes(field, folder, column_name, query):
+    # `folder_vector` is stored as given, which is how earlier versions indexed names.
+    asset = await create_asset(folder, **{column_name: "blade 4"})
+
+    assert await field.list_values("/search", "id", q=query) == [str(asset.id)]
+
+
+@pytest.mark.parametrize("query", ["%", "_", "' | !", "\\", "\0", "lade", "blades", "blade:* | x"])
 async def test_query_is_plain_text(field, folder, query):
     await create_asset(folder, title="Blade")
 
