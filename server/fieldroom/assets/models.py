@@ -1,5 +1,6 @@
 from datetime import datetime
 from enum import StrEnum
+from functools import reduce
 from uuid import UUID, uuid4
 
 from sqlalchemy import BigInteger, ForeignKey, Index, Text, text
@@ -134,9 +135,8 @@ class Asset(LibraryItem):
         return value
 
 
-SEARCH_VECTOR = (
-    Asset.name_vector.op("||")(Asset.folder_vector)
-    .op("||")(Asset.tag_vector)
-    .op("||")(Asset.text_vector)
+SEARCH_COLUMNS = (Asset.name_vector, Asset.folder_vector, Asset.tag_vector, Asset.text_vector)
+SEARCH_VECTOR = reduce(
+    lambda left, right: left.op("||")(right), (column.expression for column in SEARCH_COLUMNS)
 )
 Index("ix_assets_search_vector", SEARCH_VECTOR, postgresql_using="gin")

@@ -3,10 +3,10 @@
 from collections import defaultdict
 from collections.abc import Sequence
 
-from sqlalchemy import ColumnElement, cast
+from sqlalchemy import ColumnElement, cast, or_
 from sqlalchemy.dialects.postgresql import TSQUERY
 
-from fieldroom.assets.models import SEARCH_VECTOR, Asset
+from fieldroom.assets.models import SEARCH_COLUMNS, SEARCH_VECTOR, Asset
 from fieldroom.core.errors import InvalidInputError
 from fieldroom.search.filters import AssetFilter
 from fieldroom.search.tokens import build_term_query
@@ -44,6 +44,12 @@ def build_text_query(terms: list[str], tags: list[str], attributes: Sequence[Att
         tokens_by_attribute[matches[0]] += build_tag_tokens(matches, text)
     alternatives = [f"({' | '.join(tokens)})" for tokens in tokens_by_attribute.values()]
     return " & ".join([build_term_query(term) for term in terms] + alternatives)
+
+
+def build_scan_prefilter(text_query: str) -> ColumnElement[bool]:
+    """Reject most rows that do not match without concatenating their vectors, which is slow."""
+    first_clause = cast(text_query.partition(" & ")[0], TSQUERY)
+    return or_(*(column.bool_op("@@")(first_clause) for column in SEARCH_COLUMNS))
 
 
 def build_range_conditions(asset_filter: AssetFilter) -> list[ColumnElement[bool]]:

@@ -14,6 +14,7 @@ from fieldroom.organisations.models import Member
 from fieldroom.search.conditions import (
     build_content_conditions,
     build_range_conditions,
+    build_scan_prefilter,
     build_text_query,
     find_attributes,
 )
@@ -95,8 +96,9 @@ async def fetch_by_column(
     remaining = order_after_cursor(candidates, query.paging, keys, query.asset_filter.is_descending)
     query = replace(query, paging=replace(query.paging, cursor=None))
     if scan_limit := await estimate_scan_limit(db, text_query, query.paging.limit):
+        is_scan_match = build_scan_prefilter(text_query) & is_match
         window = (
-            remaining.add_columns(sort_column.label("sort_key"), is_match.label("is_match"))
+            remaining.add_columns(sort_column.label("sort_key"), is_scan_match.label("is_match"))
             .where(Asset.org_id == member.org_id)
             .limit(scan_limit)
             .subquery()
