@@ -1,3 +1,4 @@
+import './consoleFilter';
 import './phoneViewport';
 
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
