@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Switch } from 'react-native-paper';
 
 import { CONTROL_HEIGHT, spacing } from '@/constants/theme';
 
@@ -11,6 +10,8 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 interface ListRowProps extends TouchableProps {
   title: string;
+  /** The default is 2. */
+  titleLineCount?: number;
   subtitle?: string;
   value?: string;
   icon?: IconName;
@@ -18,16 +19,20 @@ interface ListRowProps extends TouchableProps {
   leading?: ReactNode;
   /** Replaces the chevron of a pressable row; null shows nothing. */
   trailing?: ReactNode;
+  /** Appears below the subtitle. */
+  footer?: ReactNode;
 }
 
 export function ListRow({
   title,
+  titleLineCount = 2,
   subtitle,
   value,
   icon,
   color,
   leading,
   trailing,
+  footer,
   style,
   ...props
 }: ListRowProps): ReactNode {
@@ -36,7 +41,11 @@ export function ListRow({
     <>
       {icon ? <Icon name={icon} color={color} /> : leading}
       <View style={styles.texts}>
-        <Text variant={subtitle ? 'bodyStrong' : 'body'} color={color} numberOfLines={2}>
+        <Text
+          variant={subtitle ? 'bodyStrong' : 'body'}
+          color={color}
+          numberOfLines={titleLineCount}
+        >
           {title}
         </Text>
         {!!subtitle && (
@@ -44,6 +53,7 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
+        {footer}
       </View>
       {!!value && (
         <Text variant="caption" color="onSurfaceVariant" numberOfLines={1} style={styles.value}>
@@ -61,20 +71,7 @@ export function ListRow({
   );
 }
 
-type RowContent = Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'leading'>;
-
-interface SwitchRowProps extends RowContent {
-  value: boolean;
-  disabled?: boolean;
-  onChange(value: boolean): void;
-}
-
-export function SwitchRow({ value, disabled, onChange, ...content }: SwitchRowProps): ReactNode {
-  const control = (
-    <Switch aria-label={content.title} value={value} disabled={disabled} onValueChange={onChange} />
-  );
-  return <ListRow {...content} trailing={control} />;
-}
+export type RowContent = Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'leading'>;
 
 interface ChoiceRowProps extends RowContent, Pick<ListRowProps, 'disabled' | 'style'> {
   selected: boolean;

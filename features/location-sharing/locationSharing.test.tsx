@@ -1,6 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AppState, Switch } from 'react-native';
+import { AppState } from 'react-native';
 
 import { WorkspaceContext } from '@/features/workspace';
 import { respondWithJson } from '@/testing/FakeServer';
@@ -55,8 +55,8 @@ async function emitFixes(durationMs: number) {
   }
 }
 
-async function setSwitch(isOn: boolean) {
-  fireEvent(screen.getByLabelText('Share my location'), 'valueChange', isOn);
+async function toggleSharing() {
+  fireEvent.press(screen.getByRole('switch', { name: 'Share my location' }));
   await settleApp();
 }
 
@@ -77,7 +77,7 @@ it('pings every 10 s once sharing is switched on', async () => {
   await renderSharing();
   await emitFixes(10_000);
 
-  await setSwitch(true);
+  await toggleSharing();
   await emitFixes(30_000);
 
   expect(listSocketPings()).toMatchObject(Array(3).fill({ lat: 55, lng: -4, accuracyM: 4 }));
@@ -96,7 +96,7 @@ it('stops pinging at once when sharing is switched off offline', async () => {
   await renderSharing();
   await act(() => phone.setOnline(false));
 
-  await setSwitch(false);
+  await toggleSharing();
   await emitFixes(10_000);
   await act(() => phone.setOnline(true));
 
@@ -122,6 +122,6 @@ it('disables the switch with a hint when the permission is denied', async () => 
 
   await renderSharing();
 
-  expect(screen.UNSAFE_getByType(Switch).props).toMatchObject({ value: false, disabled: true });
+  expect(screen.getByRole('switch', { checked: false })).toBeDisabled();
   expect(screen.getByText('Location access is off')).toBeOnTheScreen();
 });
