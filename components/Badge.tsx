@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { radius, spacing } from '@/constants/theme';
 
@@ -12,10 +12,11 @@ interface BadgeProps {
   label?: string;
   icon?: IconName;
   tone?: Tone;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** A small status pill, by default for use on a photo. */
-export function Badge({ label, icon, tone = 'overlay' }: BadgeProps): ReactNode {
+export function Badge({ label, icon, tone = 'overlay', style }: BadgeProps): ReactNode {
   const { background, content } = TONES[tone];
   return (
     <View
@@ -23,6 +24,7 @@ export function Badge({ label, icon, tone = 'overlay' }: BadgeProps): ReactNode 
         styles.badge,
         label !== undefined && styles.labelled,
         { backgroundColor: useColor(background) },
+        style,
       ]}
     >
       {icon && <Icon name={icon} size={12} color={content} />}

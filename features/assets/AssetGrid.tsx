@@ -17,8 +17,8 @@ import { SelectionBar } from './SelectionBar';
 import type { AssetList } from './useAssetList';
 
 const TILE_GAP = 2;
-/** Keeps the last row clear of the floating button and the selection bar. */
-const BOTTOM_CLEARANCE = 132;
+/** Keeps the last row clear of the floating buttons and the selection bar. */
+const BOTTOM_CLEARANCE = 140;
 
 interface AssetGridProps {
   list: AssetList;

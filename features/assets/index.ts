@@ -1,5 +1,5 @@
 export { AssetGrid } from './AssetGrid';
-export { AssetImage, CoverImage, KIND_ICONS } from './AssetImage';
+export { AssetImage, KIND_ICONS } from './AssetImage';
 export { AssetPlaceholderScreen } from './AssetPlaceholderScreen';
 export { confirmSharing } from './assetPrompts';
 export { AssetRow } from './AssetRow';

@@ -68,5 +68,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   primaryCard: { flexGrow: 1.5, flexShrink: 0, backgroundColor: colors.inverseSurface },
   icon: { alignSelf: 'flex-end' },
-  secondaryLabel: { fontSize: 14, lineHeight: 20 },
+  secondaryLabel: { fontSize: 14, lineHeight: 17 },
 }));

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { Badge, Text, Touchable } from '@/components';
 import { radius, spacing } from '@/constants/theme';
-import { CoverImage } from '@/features/assets';
+import { CoverImage } from './CoverImage';
 import { describeFolderContents, useFolderTree } from '@/features/folders';
 import type { LibraryFolder } from '@/lib/library/types';
 
@@ -39,9 +39,11 @@ export function BinCarousel({ bins, onLongPress }: BinCarouselProps): ReactNode 
             {describeFolderContents(tree, bin)}
           </Text>
           {bin.storage === 'server' && bin.visibility === 'private' && (
-            <View style={styles.badge}>
-              <Badge icon="lock-closed" label={t('folders.visibility.private')} />
-            </View>
+            <Badge
+              icon="lock-closed"
+              label={t('folders.visibility.private')}
+              style={styles.badge}
+            />
           )}
         </Touchable>
       )}

@@ -2,7 +2,6 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
   ChipGroup,
@@ -48,7 +47,6 @@ export function FolderScreen(): ReactNode {
 
 function FolderContents({ folder }: { folder: LibraryFolder }): ReactNode {
   const { t } = useTranslation();
-  const { bottom } = useSafeAreaInsets();
   const { tree } = useFolderTree();
   const filtering = useAssetFilter();
   const list = useAssetList(folder.storage, folder.id, filtering.filter);
@@ -81,7 +79,6 @@ function FolderContents({ folder }: { folder: LibraryFolder }): ReactNode {
           label={t('tags.filterAndSort')}
           onPress={filtering.openSheet}
         />
-        <IconButton icon="add" label={t('importing.title')} onPress={importing.startImport} />
         <IconButton
           icon="ellipsis-horizontal"
           label={t('common.more')}
@@ -99,14 +96,23 @@ function FolderContents({ folder }: { folder: LibraryFolder }): ReactNode {
           )
         }
       />
-      <IconButton
-        icon="camera"
-        tone="live"
-        size={60}
-        label={t('capture.title')}
-        style={[styles.captureButton, { bottom: bottom + spacing.page }]}
-        onPress={() => router.push({ pathname: '/capture', params: { folderId: folder.id } })}
-      />
+      <View style={styles.floatingButtons}>
+        <IconButton
+          icon="add"
+          tone="surface"
+          label={t('importing.title')}
+          style={styles.floatingButton}
+          onPress={importing.startImport}
+        />
+        <IconButton
+          icon="camera"
+          tone="live"
+          size={60}
+          label={t('capture.title')}
+          style={styles.floatingButton}
+          onPress={() => router.push({ pathname: '/capture', params: { folderId: folder.id } })}
+        />
+      </View>
       {folderActions.sheet}
       {importing.sheet}
       {filtering.sheet}
@@ -116,9 +122,15 @@ function FolderContents({ folder }: { folder: LibraryFolder }): ReactNode {
 
 const styles = StyleSheet.create({
   header: { gap: 10, paddingHorizontal: spacing.page },
-  captureButton: {
+  floatingButtons: {
     position: 'absolute',
     right: spacing.page,
+    bottom: spacing.lg,
+    alignItems: 'center',
+    gap: spacing.md,
+    pointerEvents: 'box-none',
+  },
+  floatingButton: {
     borderRadius: radius.full,
     boxShadow: '0 4px 14px rgba(0, 0, 0, 0.25)',
   },

@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
   card: {
     flexGrow: 1,
-    flexBasis: 150,
+    flexBasis: 132,
     justifyContent: 'center',
     paddingHorizontal: spacing.md,
     paddingVertical: 0,

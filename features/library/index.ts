@@ -1,3 +1,4 @@
 export { FolderScreen } from './FolderScreen';
 export { FolderTreeScreen } from './FolderTreeScreen';
+export { LibraryLayout } from './LibraryLayout';
 export { LibraryScreen } from './LibraryScreen';

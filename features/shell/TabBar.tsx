@@ -48,9 +48,7 @@ export function TabBar({
               {label}
             </Text>
             {badgeCount > 0 && (
-              <View style={styles.badge}>
-                <Badge tone="primary" label={formatBadgeCount(badgeCount)} />
-              </View>
+              <Badge tone="primary" label={formatBadgeCount(badgeCount)} style={styles.badge} />
             )}
           </Touchable>
         );
@@ -67,5 +65,12 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.background,
   },
   tab: { flex: 1, minHeight: 58, alignItems: 'center', justifyContent: 'center', gap: 2 },
-  badge: { position: 'absolute', top: 2, left: '54%' },
+  badge: {
+    position: 'absolute',
+    top: 3,
+    left: '56%',
+    minWidth: 18,
+    minHeight: 18,
+    paddingHorizontal: 5,
+  },
 }));

@@ -12,7 +12,7 @@ export function TabLayout(): ReactNode {
   const permissions = useOrganisation()?.permissions ?? [];
   const unreadCount = useTotalUnreadCount();
   const tabs: Tab[] = [
-    { route: 'index', label: t('library.title'), icon: 'albums-outline', activeIcon: 'albums' },
+    { route: '(library)', label: t('library.title'), icon: 'albums-outline', activeIcon: 'albums' },
     {
       route: 'sessions',
       label: t('sessions.title'),

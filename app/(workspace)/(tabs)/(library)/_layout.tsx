@@ -1,0 +1,3 @@
+export { LibraryLayout as default } from '@/features/library';
+
+export const unstable_settings = { anchor: 'index' };
