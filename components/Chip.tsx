@@ -11,6 +11,8 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 interface ChipProps extends TouchableProps {
   label: string;
+  /** Follows `label` in bold. */
+  value?: string;
   icon?: IconName;
   trailingIcon?: IconName;
   tone?: Tone;
@@ -19,6 +21,7 @@ interface ChipProps extends TouchableProps {
 /** A button when it has `onPress`, and a static label otherwise. */
 export function Chip({
   label,
+  value,
   icon,
   trailingIcon,
   tone = 'neutral',
@@ -29,9 +32,14 @@ export function Chip({
   const chip = (
     <View style={[styles.chip, { backgroundColor: useColor(background) }]}>
       {icon && <Icon name={icon} size={14} color={content} />}
-      <Text variant="label" color={content} compact>
+      <Text variant={value ? 'caption' : 'label'} color={content} compact>
         {label}
       </Text>
+      {!!value && (
+        <Text variant="labelStrong" color={content} compact>
+          {value}
+        </Text>
+      )}
       {trailingIcon && <Icon name={trailingIcon} size={14} color={content} />}
     </View>
   );

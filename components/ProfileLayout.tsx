@@ -24,10 +24,7 @@ export function ProfileLayout({
   const insets = useSafeAreaInsets();
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      <LinearGradient
-        colors={[colors.background, colors.sand]}
-        style={[styles.identity, { paddingTop: insets.top + spacing.xl }]}
-      >
+      <LinearGradient colors={[colors.background, colors.sand]} style={styles.identity}>
         <Avatar name={name} size={88} outlined />
         <Text variant="heading" role="heading" centered style={styles.name}>
           {name}
@@ -46,6 +43,7 @@ const useStyles = createThemedStyles((colors) => ({
   identity: {
     alignItems: 'center',
     paddingHorizontal: spacing.page,
+    paddingTop: spacing.xl,
     paddingBottom: radius.sheet + spacing.md,
   },
   name: { marginTop: spacing.sm },

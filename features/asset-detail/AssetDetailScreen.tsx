@@ -1,14 +1,12 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import {
-  BackButton,
   Banner,
   Button,
   goBack,
-  OverlayHeader,
   Screen,
   ScreenFooter,
   showErrorToast,
@@ -31,12 +29,15 @@ import { formatBytes, formatDateTime, joinDetails } from '@/lib/format';
 import { isVideo } from '@/lib/library/assetFields';
 import type { LibraryAsset } from '@/lib/library/types';
 
-import { AssetHero } from './AssetHero';
-import { AssetMenuButton } from './AssetMenuButton';
+import { AssetHeader, useHeaderHeight } from './AssetHeader';
+import { AssetHero, useHeroHeight } from './AssetHero';
 import { DetailsSection } from './DetailsSection';
 import { openWithOtherApp } from './fileActions';
 import { LocationSection } from './LocationSection';
 import { TextPreview } from './TextPreview';
+
+const SCROLL_THROTTLE_MS = 16;
+const NO_BREAK_SPACE = '\u00A0';
 
 export function AssetDetailScreen(): ReactNode {
   const { asset, query } = useRouteAsset();
@@ -50,6 +51,8 @@ function AssetDetail({ asset }: { asset: LibraryAsset }): ReactNode {
   const { origin } = useLocalSearchParams<{ origin?: 'capture' }>();
   const folder = useFolderTree().tree.findFolder(asset.folderId);
   const actions = useAssetActions([asset], { onDeleted: goBack });
+  const opaqueHeaderOffset = useHeroHeight(asset) - useHeaderHeight();
+  const [isHeaderOpaque, setIsHeaderOpaque] = useState(false);
   const isDocument = asset.kind === 'document';
 
   function openDocument(): void {
@@ -62,7 +65,12 @@ function AssetDetail({ asset }: { asset: LibraryAsset }): ReactNode {
 
   return (
     <Screen edgeToEdge>
-      <ScrollView>
+      <ScrollView
+        scrollEventThrottle={SCROLL_THROTTLE_MS}
+        onScroll={({ nativeEvent }) =>
+          setIsHeaderOpaque(nativeEvent.contentOffset.y > opaqueHeaderOffset)
+        }
+      >
         <AssetHero
           asset={asset}
           onPress={isDocument && !asset.remote?.hasPreview ? openDocument : openViewer}
@@ -77,7 +85,7 @@ function AssetDetail({ asset }: { asset: LibraryAsset }): ReactNode {
                 formatDateTime(asset.capturedAt),
                 asset.remote?.ownerName,
                 asset.width !== null && `${asset.width} × ${asset.height}`,
-                formatBytes(asset.sizeBytes),
+                formatBytes(asset.sizeBytes).replace(' ', NO_BREAK_SPACE),
               )}
             </Text>
             <VersionBadge asset={asset} />
@@ -120,10 +128,7 @@ function AssetDetail({ asset }: { asset: LibraryAsset }): ReactNode {
           {asset.remote && <AssetHistorySection assetId={asset.id} />}
         </View>
       </ScrollView>
-      <OverlayHeader>
-        <BackButton tone="overlay" />
-        <AssetMenuButton asset={asset} canManage={actions.canManage} />
-      </OverlayHeader>
+      <AssetHeader asset={asset} canManage={actions.canManage} isOpaque={isHeaderOpaque} />
       {origin === 'capture' && (
         <ScreenFooter>
           <Button tone="live" icon="camera" label={t('assets.backToCamera')} onPress={goBack} />
@@ -136,5 +141,5 @@ function AssetDetail({ asset }: { asset: LibraryAsset }): ReactNode {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md },
-  tools: { flexDirection: 'row', marginTop: spacing.xs },
+  tools: { flexDirection: 'row', marginTop: spacing.xs, marginHorizontal: -spacing.md },
 });

@@ -12,9 +12,11 @@ import { listFileActions } from './fileActions';
 export function AssetMenuButton({
   asset,
   canManage,
+  tone,
 }: {
   asset: LibraryAsset;
   canManage: boolean;
+  tone: 'neutral' | 'overlay';
 }): ReactNode {
   const { t } = useTranslation();
   const workspace = useWorkspace();
@@ -36,7 +38,7 @@ export function AssetMenuButton({
     <>
       <IconButton
         icon="ellipsis-horizontal"
-        tone="overlay"
+        tone={tone}
         label={t('common.more')}
         onPress={openMenu}
       />

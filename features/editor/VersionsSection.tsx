@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Badge, Section } from '@/components';
 import { spacing } from '@/constants/theme';
@@ -20,11 +20,7 @@ function formatVersionName({ versionOf, versionNumber }: LibraryAsset): string {
 export function VersionBadge({ asset }: { asset: LibraryAsset }): ReactNode {
   const versions = useAssetVersions(asset);
   if (versions.length === 1 && !asset.versionOf) return null;
-  return (
-    <View style={styles.badge}>
-      <Badge tone="tonal" icon="layers" label={formatVersionName(asset)} />
-    </View>
-  );
+  return <Badge tone="tonal" icon="layers" label={formatVersionName(asset)} style={styles.badge} />;
 }
 
 export function VersionsSection({ asset }: { asset: LibraryAsset }): ReactNode {

@@ -39,7 +39,7 @@ export function MiniMap({ location }: { location: Coordinates }): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   frame: {
-    height: 144,
+    height: 172,
     marginTop: spacing.sm,
     overflow: 'hidden',
     borderRadius: radius.lg,

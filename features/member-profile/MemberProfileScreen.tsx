@@ -28,7 +28,7 @@ function MemberProfile({ member }: { member: MemberRead }): ReactNode {
   const position = useLiveMembers().members.find(({ userId }) => userId === member.userId);
   const streamId = position?.streamId;
   return (
-    <Screen edgeToEdge>
+    <Screen>
       <ProfileLayout name={member.displayName} role={member.role}>
         {!isOwn && (
           <View style={styles.actions}>

@@ -48,7 +48,7 @@ export function ProfileScreen(): ReactNode {
   }
 
   return (
-    <Screen edgeToEdge>
+    <Screen>
       <ProfileLayout name={member?.displayName ?? t('common.you')} role={organisation?.role}>
         <Section title={t('profile.workspace')}>
           <ListRow

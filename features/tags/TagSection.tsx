@@ -7,7 +7,7 @@ import { resolveTags } from '@/lib/library/assetFilter';
 import type { LibraryAsset } from '@/lib/library/types';
 
 import { TagEditorSheet } from './TagEditorSheet';
-import { formatTag } from './tagValues';
+import { formatTag, formatTagValue } from './tagValues';
 import { useCanTag } from './useCanTag';
 
 export function TagSection({ asset }: { asset: LibraryAsset }): ReactNode {
@@ -22,7 +22,13 @@ export function TagSection({ asset }: { asset: LibraryAsset }): ReactNode {
     <Section title={t('tags.title')}>
       <ChipGroup>
         {tags.map(({ attribute, value }) => (
-          <Chip key={attribute.id} label={formatTag(attribute, value)} onPress={openEditor} />
+          <Chip
+            key={attribute.id}
+            label={attribute.name}
+            value={formatTagValue(attribute, value)}
+            aria-label={formatTag(attribute, value)}
+            onPress={openEditor}
+          />
         ))}
         {canTag && <Chip tone="tonal" icon="add" label={t('tags.add')} onPress={openEditor} />}
       </ChipGroup>
