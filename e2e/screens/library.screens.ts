@@ -75,6 +75,7 @@ test('offline import, uploads and storage', async ({ openApp, apiUrl }) => {
   await captureScreen(page, 'import');
   await disconnectServer(page, apiUrl);
   await pressButton(page.getByRole('dialog'), 'Import');
+  await expect(findText(page, '2 files imported')).toBeVisible();
   await expect(findText(page, 'Offline – showing cached data')).toBeVisible();
   await captureScreen(page, 'library-offline');
 

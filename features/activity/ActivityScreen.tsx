@@ -55,6 +55,7 @@ export function ActivityScreen(): ReactNode {
         {startsDay && <Section title={formatDay(entry.at)} />}
         <ListRow
           title={describeEntry(entry)}
+          titleLineCount={4}
           value={formatTime(entry.at)}
           leading={<IconCircle icon={getEntryIcon(entry)} size={40} />}
           trailing={null}

@@ -24,7 +24,8 @@ export function AssetHistorySection({ assetId }: { assetId: string }): ReactNode
         <ListRow
           key={entry.id}
           title={describeEntry(entry)}
-          value={formatDateTime(entry.at)}
+          titleLineCount={4}
+          subtitle={formatDateTime(entry.at)}
           leading={<Avatar name={entry.userName} size={32} />}
         />
       ))}

@@ -42,6 +42,9 @@ export function getEntryIcon({ action }: ActivityRead): IconName {
 }
 
 export function describeEntry({ action, userName, targetName, detail }: ActivityRead): string {
+  if (action === 'stream.stopped' && targetName === userName) {
+    return t('activity.stoppedOwnStream', { name: userName });
+  }
   const role = action === 'member.role_changed' ? zRole.safeParse(detail).data : undefined;
   return t(`activity.actions.${action}`, {
     name: userName,

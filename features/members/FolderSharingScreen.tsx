@@ -11,14 +11,9 @@ import {
   useActionMenu,
   useListPadding,
 } from '@/components';
-import {
-  formatFolderPath,
-  getFolderIcon,
-  useFolderActions,
-  useFolderTree,
-} from '@/features/folders';
+import { getFolderIcon, useFolderActions, useFolderTree } from '@/features/folders';
 import { useMembers } from '@/features/workspace';
-import { joinDetails } from '@/lib/format';
+import { spacing } from '@/constants/theme';
 import type { LibraryFolder } from '@/lib/library/types';
 
 import { AdminScreen } from './AdminScreen';
@@ -35,10 +30,7 @@ export function FolderSharingScreen(): ReactNode {
     return (
       <ListRow
         title={folder.name}
-        subtitle={joinDetails(
-          owner?.displayName ?? t('members.formerMember'),
-          formatFolderPath(tree, folder.parentId),
-        )}
+        subtitle={owner?.displayName ?? t('members.formerMember')}
         leading={<Icon name={getFolderIcon(folder)} size={26} color="accent" />}
         trailing={
           <Badge
@@ -46,6 +38,7 @@ export function FolderSharingScreen(): ReactNode {
             label={t(`folders.visibility.${folder.visibility}`)}
           />
         }
+        style={{ paddingLeft: tree.listPath(folder.parentId).length * spacing.lg }}
         onPress={() => showMenu(folder.name, folderActions.listActions(folder))}
       />
     );

@@ -98,8 +98,8 @@ function DayBars({ appointments, tasks }: DayAgenda): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bars: { minHeight: 24, gap: 2, paddingHorizontal: 1 },
-  bar: { padding: 1, borderRadius: 5 },
+  bars: { minHeight: 24, gap: 2 },
+  bar: { paddingVertical: 1, borderRadius: 5 },
   marks: { flexDirection: 'row', gap: 2, paddingHorizontal: 3 },
   mark: { flex: 1, height: 4, borderRadius: 2 },
 });

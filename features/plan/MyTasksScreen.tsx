@@ -30,7 +30,8 @@ export function MyTasksScreen(): ReactNode {
     dayjs().startOf('week').add(3, 'week'),
   );
   const upcoming = appointments.filter(
-    ({ start, event }) => !dayjs().isAfter(event?.end ?? start, 'day'),
+    ({ start, event, session }) =>
+      session?.state !== 'ended' && !dayjs().isAfter(event?.end ?? start, 'day'),
   );
   const ownTasks = tasks.filter((task) => task.assigneeId === userId);
   const unfinishedTasks = ownTasks.filter((task) => task.status !== 'done');

@@ -18,6 +18,27 @@ const STATUS_BUTTONS = {
   done: { icon: 'checkmark', tone: 'inverse', next: 'open' },
 } as const;
 
+function DueBadge({ task }: { task: TaskRead }): ReactNode {
+  const { t } = useTranslation();
+  if (!task.due) return null;
+  const day = formatDay(task.due);
+  return isOverdue(task) ? (
+    <Badge
+      tone="warning"
+      icon="alert-circle"
+      label={joinDetails(t('tasks.overdue'), day)}
+      style={styles.due}
+    />
+  ) : (
+    <Badge
+      tone="neutral"
+      icon="calendar-outline"
+      label={t('tasks.dueOn', { day })}
+      style={styles.due}
+    />
+  );
+}
+
 export function TaskRow({ task }: { task: TaskRead }): ReactNode {
   const { t } = useTranslation();
   const { outbox, userId } = useWorkspace();
@@ -44,9 +65,9 @@ export function TaskRow({ task }: { task: TaskRead }): ReactNode {
         subtitle={joinDetails(
           t(`tasks.statuses.${task.status}`),
           task.assigneeId !== userId && (assignee?.displayName ?? t('tasks.unassigned')),
-          task.due && t('tasks.dueOn', { day: formatDay(task.due) }),
         )}
-        trailing={isOverdue(task) && <Badge tone="warning" label={t('tasks.overdue')} />}
+        footer={<DueBadge task={task} />}
+        trailing={null}
         style={styles.details}
         onPress={canEdit ? () => setIsEditing(true) : undefined}
       />
@@ -63,4 +84,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
   },
   details: { flex: 1 },
+  due: { alignSelf: 'flex-start', marginTop: spacing.xs },
 });
