@@ -64,6 +64,23 @@ it('shows no banner for the open thread', async () => {
   expect(screen.queryByLabelText('Dismiss')).toBeNull();
 });
 
+it('marks a message as read when it arrives in the open thread', async () => {
+  await openThread();
+
+  await receiveMessage();
+
+  expect(channel.lastReadSequence).toBe(1);
+});
+
+it('opens a channel outside the member’s list', async () => {
+  phone.server.addRoute('GET /channels', () => respondWithPage([]));
+  channel.storeMessage();
+
+  await openThread();
+
+  expect(screen.getByText('Reading 1')).toBeOnTheScreen();
+});
+
 it('shows no banner for a channel outside the member’s list', async () => {
   phone.server.addRoute('GET /channels', () => respondWithPage([]));
   await renderApp(phone.device, '/profile');

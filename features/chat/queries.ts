@@ -18,11 +18,12 @@ import {
 import { fetchAllPages } from '@/lib/api/pagination';
 
 /** The member's channels, the most recently active first. */
-export function useChannels(): UseQueryResult<ChannelRead[]> {
+export function useChannels({ isRefetchedOnMount = false } = {}): UseQueryResult<ChannelRead[]> {
   const { client } = useWorkspace();
   return useQuery({
     queryKey: listChannelsQueryKey({ client }),
     queryFn: ({ signal }) => fetchAllPages((query) => listChannels({ client, query, signal })),
+    refetchOnMount: isRefetchedOnMount ? 'always' : true,
   });
 }
 
@@ -33,15 +34,22 @@ interface ChannelResult {
   query: QueryStatus;
 }
 
+/** Reads the channel from the list. Only one outside it, such as a session's, is fetched by id. */
 export function useChannel(channelId: string): ChannelResult {
   const { client } = useWorkspace();
-  const list = useChannels();
-  const query = useQuery({
+  const list = useChannels({ isRefetchedOnMount: true });
+  const listedChannel = list.data?.find(({ id }) => id === channelId);
+  const unlisted = useQuery({
     ...getChannelOptions({ client, path: { channel_id: channelId } }),
-    initialData: list.data?.find(({ id }) => id === channelId),
+    enabled: !listedChannel,
     staleTime: 0,
   });
-  return { channel: query.data, isSettled: query.isFetchedAfterMount || query.isPaused, query };
+  const query = listedChannel ? list : unlisted;
+  return {
+    channel: listedChannel ?? unlisted.data,
+    isSettled: query.isFetchedAfterMount || query.isPaused,
+    query,
+  };
 }
 
 export function useUnreadCount(channelId: string): number {

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePreferences, useWorkspace } from '@/features/workspace';
+import { usePreference, useWorkspace } from '@/features/workspace';
 import { createFolder, type NewFolder } from '@/lib/library/folderCommands';
 import type { Destination } from '@/lib/library/types';
 
@@ -22,7 +22,8 @@ export function useDestination(openFolderId?: string): DestinationChoice {
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const { tree } = useFolderTree();
-  const { storage, lastFolderIds } = usePreferences();
+  const storage = usePreference('storage');
+  const lastFolderIds = usePreference('lastFolderIds');
   const [selectedId, setSelectedId] = useState(openFolderId);
   const [isChoosing, setIsChoosing] = useState(false);
 

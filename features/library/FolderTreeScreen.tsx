@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, Header, IconButton, Screen, ScreenContent, useActionMenu } from '@/components';
 import { FolderTreeList, useFolderActions, useFolderTree } from '@/features/folders';
-import { OfflineBanner, usePreferences } from '@/features/workspace';
+import { OfflineBanner, usePreference } from '@/features/workspace';
 
 import { openFolder } from './openFolder';
 
 export function FolderTreeScreen(): ReactNode {
   const { t } = useTranslation();
-  const { storage } = usePreferences();
+  const storage = usePreference('storage');
   const bins = useFolderTree().tree.listBins(storage);
   const folderActions = useFolderActions();
   const showMenu = useActionMenu();

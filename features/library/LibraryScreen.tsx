@@ -19,7 +19,7 @@ import { useImport } from '@/features/importing';
 import { FilterChips, useAssetFilter } from '@/features/tags';
 import { MyTasksChip } from '@/features/tasks';
 import { UploadSummaryCard } from '@/features/uploads';
-import { OfflineBanner, useOrganisation, usePreferences, useWorkspace } from '@/features/workspace';
+import { OfflineBanner, useOrganisation, usePreference, useWorkspace } from '@/features/workspace';
 import { hasCriteria } from '@/lib/library/assetFilter';
 
 import { ActionCards } from './ActionCards';
@@ -30,7 +30,7 @@ export function LibraryScreen(): ReactNode {
   const { t } = useTranslation();
   const { preferences } = useWorkspace();
   const organisation = useOrganisation();
-  const { storage } = usePreferences();
+  const storage = usePreference('storage');
   const bins = useFolderTree().tree.listBins(storage);
   const filtering = useAssetFilter();
   const list = useAssetList(storage, undefined, filtering.filter);

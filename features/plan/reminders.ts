@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 
 import { showSettingsToast, showToast } from '@/components';
 import { useSessions } from '@/features/sessions';
-import { usePreferences, useWorkspace } from '@/features/workspace';
+import { usePreference, useWorkspace } from '@/features/workspace';
 import type { SessionRead } from '@/lib/api';
 import type { Workspace } from '@/lib/workspace/Workspace';
 
@@ -44,7 +44,7 @@ export async function removeReminder(
 /** Schedules the chosen reminders, and moves or cancels each when its session changes. */
 export function useReminderSync(): void {
   const workspace = useWorkspace();
-  const { remindedSessionIds } = usePreferences();
+  const remindedSessionIds = usePreference('remindedSessionIds');
   const { data: sessions } = useSessions({ state: 'scheduled' });
 
   useEffect(() => {

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { confirmDeletion, showSettingsToast, useActionMenu } from '@/components';
-import { useHasPermission, usePreferences, useWorkspace } from '@/features/workspace';
+import { useHasPermission, usePreference, useWorkspace } from '@/features/workspace';
 import type { Appointment } from '@/lib/plan/agenda';
 
 import { EventSheet } from './EventSheet';
@@ -19,7 +19,7 @@ export function useAppointmentMenu({ title, start, event, session }: Appointment
   const canPlan = useHasPermission('plan.manage');
   const canEdit =
     useHasPermission('content.manage_all') || (canPlan && event?.ownerId === workspace.userId);
-  const hasReminder = usePreferences().remindedSessionIds.some((id) => id === session?.id);
+  const hasReminder = usePreference('remindedSessionIds').some((id) => id === session?.id);
   const [isEditing, setIsEditing] = useState(false);
 
   async function addToDeviceCalendar(): Promise<void> {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, ListRow, ScreenContent, Section } from '@/components';
-import { usePreferences, useWorkspace } from '@/features/workspace';
+import { usePreference, useWorkspace } from '@/features/workspace';
 import type { Workspace } from '@/lib/workspace/Workspace';
 
 const MAX_RECENT_SEARCHES = 8;
@@ -17,7 +17,7 @@ export function rememberSearch({ preferences }: Workspace, text: string): void {
 export function RecentSearches({ onSelect }: { onSelect(text: string): void }): ReactNode {
   const { t } = useTranslation();
   const { preferences } = useWorkspace();
-  const { recentSearches } = usePreferences();
+  const recentSearches = usePreference('recentSearches');
   if (recentSearches.length === 0) {
     return (
       <EmptyState icon="search" title={t('search.introTitle')} message={t('search.introMessage')} />

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button, Card, EmptyState, Header, Screen, SwitchRow, useListPadding } from '@/components';
 import { spacing } from '@/constants/theme';
-import { usePreferences, useWorkspace } from '@/features/workspace';
+import { usePreference, useWorkspace } from '@/features/workspace';
 
 import { ChangeRow, UploadRow } from './QueueRow';
 import { useUploadQueue } from './useUploadQueue';
@@ -13,7 +13,7 @@ import { useUploadQueue } from './useUploadQueue';
 export function UploadsScreen(): ReactNode {
   const { t } = useTranslation();
   const { outbox, preferences } = useWorkspace();
-  const { isWifiOnly } = usePreferences();
+  const isWifiOnly = usePreference('isWifiOnly');
   const { items, failedEntryIds } = useUploadQueue();
   return (
     <Screen>

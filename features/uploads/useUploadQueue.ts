@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import type { UploadStatus } from '@/features/assets';
-import { usePreferences, useUserData, useWorkspace } from '@/features/workspace';
+import { usePreference, useUserData, useWorkspace } from '@/features/workspace';
 import { describeErrorCode } from '@/lib/errors';
 import { fromDeviceAsset } from '@/lib/library/assetFields';
 import type { LibraryAsset } from '@/lib/library/types';
@@ -32,7 +32,7 @@ export function useUploadQueue(): { items: QueueItem[]; failedEntryIds: string[]
 export function useUploadLabel(status: UploadStatus | null): string {
   const { t } = useTranslation();
   const { isOnline, isCellular } = useStore(useWorkspace().connectivity.store);
-  const { isWifiOnly } = usePreferences();
+  const isWifiOnly = usePreference('isWifiOnly');
   if (status?.state === 'failed') {
     return t('uploads.failed', {
       reason: describeErrorCode(status.failedEntry.errorCode ?? 'unknown'),

@@ -7,7 +7,7 @@ export {
   useHasPermission,
   useIsOnline,
   useOrganisation,
-  usePreferences,
+  usePreference,
   useUserData,
 } from './storeHooks';
 export { useAttributes, useAttributesQuery } from './useAttributes';

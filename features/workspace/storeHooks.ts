@@ -24,8 +24,8 @@ export function useIsOnline(): boolean {
   return useStore(useWorkspace().connectivity.store, (state) => state.isOnline);
 }
 
-export function usePreferences(): Preferences {
-  return useStore(useWorkspace().preferences);
+export function usePreference<Name extends keyof Preferences>(name: Name): Preferences[Name] {
+  return useStore(useWorkspace().preferences, (preferences) => preferences[name]);
 }
 
 export function useUserData<Selection>(selector: (data: UserData) => Selection): Selection {

@@ -1,9 +1,9 @@
-import { usePreferences, useWorkspace } from '@/features/workspace';
+import { usePreference, useWorkspace } from '@/features/workspace';
 
 /** The unsent text of a channel, which survives navigation and a restart. */
 export function useDraft(channelId: string): [string, (text: string) => void] {
   const { preferences } = useWorkspace();
-  const { draftsByChannelId } = usePreferences();
+  const draftsByChannelId = usePreference('draftsByChannelId');
 
   function setDraft(text: string): void {
     preferences.setState((current) => ({

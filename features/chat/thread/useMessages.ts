@@ -30,7 +30,10 @@ export function useMessages({ id: channelId, lastMessage }: ChannelRead): Messag
   }, [history, isOnline]);
   // While the socket is down, the channel's refetch after each send brings the new messages.
   useEffect(() => {
-    if (lastMessage) history.receiveMessage(lastMessage);
+    const newest = history.store.getState().messages?.at(-1);
+    const isReceived =
+      newest?.id === lastMessage?.id && newest?.isDeleted === lastMessage?.isDeleted;
+    if (lastMessage && !isReceived) history.receiveMessage(lastMessage);
   }, [history, lastMessage]);
 
   const merged = useMemo(

@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { MutationObserver } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { useIsOnline, useWorkspace } from '@/features/workspace';
@@ -13,21 +13,24 @@ export function useReadPosition(
   lastSequence: number,
   isReading: boolean,
 ): number {
-  const { client } = useWorkspace();
+  const { client, queryClient } = useWorkspace();
   const isOnline = useIsOnline();
-  const { mutate } = useMutation({
-    mutationFn: (sequence: number) =>
-      advanceReadPosition({ client, path: { channel_id: channelId }, body: { sequence } }),
-    retry: 2,
-  });
   const [reading, setReading] = useState({ isReading: false, unreadAfter: Infinity });
   if (reading.isReading !== isReading) {
     setReading({ isReading, unreadAfter: unreadCount > 0 ? lastReadSequence : Infinity });
   }
 
   useEffect(() => {
-    if (isReading && isOnline) mutate(lastSequence);
-  }, [mutate, lastSequence, isReading, isOnline]);
+    if (!isReading || !isOnline) return;
+    const request = { client, path: { channel_id: channelId }, body: { sequence: lastSequence } };
+    // `useMutation` would render the thread twice more for a state that nothing shows.
+    const mutation = new MutationObserver(queryClient, {
+      mutationFn: () => advanceReadPosition(request),
+      retry: 2,
+    });
+    // After a failure, the next message or visit advances the position.
+    void Promise.allSettled([mutation.mutate()]).then(mutation.reset);
+  }, [client, queryClient, channelId, lastSequence, isReading, isOnline]);
 
   return reading.unreadAfter;
 }
