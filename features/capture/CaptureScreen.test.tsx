@@ -26,13 +26,23 @@ function createFakeCamera(uri: string) {
   };
 }
 
-it('saves the recording when another screen covers the camera', async () => {
-  const phone = await TestPhone.start();
-  const uri = await phone.device.files.writeTemporaryFile('video.mov', Buffer.from('video'));
+let phone: TestPhone;
+let uri: string;
+
+beforeEach(async () => {
+  phone = await TestPhone.start();
+  uri = await phone.device.files.writeTemporaryFile('video.mov', Buffer.from('video'));
   phone.device.Camera = createFakeCamera(uri);
+});
+
+async function startRecording() {
   await renderApp(phone.device, '/capture');
   fireEvent.press(screen.getByRole('tab', { name: 'Video' }));
   await pressButton('Start recording');
+}
+
+it('saves the recording when another screen covers the camera', async () => {
+  await startRecording();
 
   act(() => router.push('/storage'));
   await settleApp();
@@ -40,4 +50,22 @@ it('saves the recording when another screen covers the camera', async () => {
   expect([...phone.workspace.userData.getData().assets.values()]).toMatchObject([
     { kind: 'video' },
   ]);
+});
+
+it('keeps the screen awake during a recording', async () => {
+  const keepScreenAwake = jest.spyOn(phone.device, 'keepScreenAwake');
+
+  await startRecording();
+
+  expect(keepScreenAwake).toHaveBeenCalledTimes(1);
+});
+
+it('announces a recovered capture', async () => {
+  await renderApp(phone.device);
+
+  await act(() =>
+    phone.runtime.recoverCaptures([{ uri, extension: 'mov', createdAt: new Date() }]),
+  );
+
+  expect(screen.getByText(/^An interrupted capture was saved/)).toBeOnTheScreen();
 });

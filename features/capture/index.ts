@@ -1,1 +1,2 @@
 export { CaptureScreen } from './CaptureScreen';
+export { useRecoveryNotice } from './useRecoveryNotice';

@@ -6,6 +6,7 @@ import { AppState } from 'react-native';
 
 import { showErrorToast } from '@/components';
 import { MAX_FILE_BYTES, MIB } from '@/constants/limits';
+import { useKeepAwake } from '@/features/streaming';
 import { useWorkspace } from '@/features/workspace';
 import type { CameraHandle } from '@/lib/device/camera';
 import { getRemainingFreshnessMs, type Position } from '@/lib/device/location';
@@ -48,6 +49,8 @@ export function useShutter({
   const [recordingStartTime, setRecordingStartTime] = useState<number | null>(null);
   const [lastAssetId, setLastAssetId] = useState<string | null>(null);
   const isRecording = recordingStartTime !== null;
+  // A locked screen would stop the recording.
+  useKeepAwake(isRecording);
 
   // Leaving the screen or the app finishes the recording instead of dropping it.
   usePreventRemove(isBusy, () => cameraRef.current?.stopRecording());

@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 
 import { Screen } from '@/components';
 import { useOrganisationSync } from '@/features/auth';
+import { useRecoveryNotice } from '@/features/capture';
 import { MessageBanner } from '@/features/chat';
 import { FolderTreeProvider } from '@/features/folders';
 import { useSharedLocationPings } from '@/features/location-sharing';
@@ -27,6 +28,7 @@ import { findIdentity } from '@/lib/workspace/identity';
 function WorkspaceEffects(): ReactNode {
   useOrganisationSync();
   useFailureToasts();
+  useRecoveryNotice();
   useAssignmentNotices();
   useReminderSync();
   useSessionNotices();

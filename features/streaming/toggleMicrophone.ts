@@ -1,7 +1,6 @@
 import { t } from 'i18next';
-import { Linking } from 'react-native';
 
-import { showToast } from '@/components';
+import { showSettingsToast, showToast } from '@/components';
 import { requestDevicePermission } from '@/lib/device/useDevicePermission';
 
 import type { Publisher } from './usePublisher';
@@ -9,12 +8,7 @@ import type { Publisher } from './usePublisher';
 /** Resolves with true when the microphone may be used, and otherwise points to the settings. */
 export async function requestMicrophone(): Promise<boolean> {
   const isGranted = await requestDevicePermission('microphone');
-  if (!isGranted) {
-    showToast(t('streaming.microphoneDenied'), {
-      label: t('common.openSettings'),
-      onPress: () => Linking.openSettings(),
-    });
-  }
+  if (!isGranted) showSettingsToast(t('streaming.microphoneDenied'));
   return isGranted;
 }
 
