@@ -77,3 +77,15 @@ test('deleting an attribute confirms with the number of its tags', async ({ open
 
   await expect(findButton(field, `${name}: Rain`)).toBeHidden();
 });
+
+test('a folder is sorted from its order chip', async ({ openApp, bin }) => {
+  await bin.addAsset('Anchor');
+  await bin.addAsset('Bolt');
+  const page = await openApp('field', bin.path);
+
+  await pressButton(page, 'Newest');
+  await page.getByRole('radio', { name: 'Title' }).click();
+  await pressButton(page, 'Done');
+
+  await expect(page.getByRole('button', { name: ', Photo' })).toContainText(['Anchor', 'Bolt']);
+});

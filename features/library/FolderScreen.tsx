@@ -17,7 +17,7 @@ import { radius, spacing } from '@/constants/theme';
 import { AssetGrid, useAssetList } from '@/features/assets';
 import { describeFolderContents, useFolderActions, useFolderTree } from '@/features/folders';
 import { useImport } from '@/features/importing';
-import { FilterChips, useAssetFilter } from '@/features/tags';
+import { FilterChips, FilterShortcutChip, useAssetFilter } from '@/features/tags';
 import { UploadSummaryCard } from '@/features/uploads';
 import { OfflineBanner } from '@/features/workspace';
 import { hasCriteria } from '@/lib/library/assetFilter';
@@ -60,6 +60,7 @@ function FolderContents({ folder }: { folder: LibraryFolder }): ReactNode {
       <ChipGroup>
         <Breadcrumbs folder={folder} />
         <FilterChips controls={filtering} />
+        <FilterShortcutChip name="order" controls={filtering} />
       </ChipGroup>
       <UploadSummaryCard />
       {subfolders.length > 0 && (

@@ -4,7 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Chip, ChipGroup, OptionChip, Screen } from '@/components';
 import { spacing } from '@/constants/theme';
-import { FilterChips, useAssetFilter } from '@/features/tags';
+import { FilterChips, FilterShortcutChip, useAssetFilter } from '@/features/tags';
 import { OfflineBanner, useActiveServer, useWorkspace } from '@/features/workspace';
 import { hasCriteria } from '@/lib/library/assetFilter';
 
@@ -30,13 +30,16 @@ export function SearchScreen(): ReactNode {
         <ChipGroup>
           <Chip
             icon="options-outline"
-            label={t('tags.filterAndSort')}
+            label={t('tags.filter')}
+            aria-label={t('tags.filterAndSort')}
             onPress={() => {
               Keyboard.dismiss();
               filtering.openSheet();
             }}
           />
           <FilterChips controls={filtering} />
+          <FilterShortcutChip name="dates" controls={filtering} />
+          <FilterShortcutChip name="order" controls={filtering} />
           {organisationCount > 1 && (
             <OptionChip
               role="checkbox"

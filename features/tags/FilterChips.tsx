@@ -7,7 +7,7 @@ import { formatDay } from '@/lib/format';
 import { type AssetFilter, DEFAULT_FILTER, resolveTags } from '@/lib/library/assetFilter';
 import { applyTag } from '@/lib/library/tags';
 
-import { describeSortOrder } from './sortLabels';
+import { describeSortOrder, hasDefaultOrder } from './sortOrder';
 import { formatTag } from './tagValues';
 import type { FilterControls } from './useAssetFilter';
 
@@ -38,8 +38,7 @@ export function FilterChips({
     sortKey: DEFAULT_FILTER.sortKey,
     isDescending: DEFAULT_FILTER.isDescending,
   };
-  const hasDefaultOrder =
-    sortKey === defaultOrder.sortKey && isDescending === defaultOrder.isDescending;
+
   return (
     <>
       {resolveTags(tags, attributes).map(({ attribute, value }) =>
@@ -51,7 +50,7 @@ export function FilterChips({
         renderChip(t(isLocated ? 'assets.located' : 'assets.noLocation'), { isLocated: null })}
       {from !== null && renderChip(t('tags.fromDay', { day: formatDay(from) }), { from: null })}
       {to !== null && renderChip(t('tags.toDay', { day: formatDay(to) }), { to: null })}
-      {!hasDefaultOrder &&
+      {!hasDefaultOrder(filter) &&
         renderChip(describeSortOrder(sortKey, isDescending, attributes), defaultOrder)}
     </>
   );

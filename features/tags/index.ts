@@ -1,4 +1,5 @@
 export { FilterChips } from './FilterChips';
+export { FilterShortcutChip } from './FilterShortcutChip';
 export { TagEditorSheet } from './TagEditorSheet';
 export { TagSection } from './TagSection';
 export { ATTRIBUTE_ICONS } from './tagValues';

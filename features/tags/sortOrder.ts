@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 
 import type { AttributeRead } from '@/lib/api';
-import { findSortField } from '@/lib/library/assetFilter';
+import { type AssetFilter, DEFAULT_FILTER, findSortField } from '@/lib/library/assetFilter';
 
 export function describeSortOrder(
   sortKey: string,
@@ -13,4 +13,8 @@ export function describeSortOrder(
   return attribute
     ? t(`tags.sort.attribute.${direction}`, { name: attribute.name })
     : t(`tags.sort.${findSortField(sortKey)}.${direction}`);
+}
+
+export function hasDefaultOrder({ sortKey, isDescending }: AssetFilter): boolean {
+  return sortKey === DEFAULT_FILTER.sortKey && isDescending === DEFAULT_FILTER.isDescending;
 }
