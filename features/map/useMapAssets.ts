@@ -6,7 +6,7 @@ import {
 import { useMemo } from 'react';
 
 import { type AssetList, useMergedAssets } from '@/features/assets';
-import { useAttributes, useWorkspace } from '@/features/workspace';
+import { isUncached, useAttributes, useWorkspace } from '@/features/workspace';
 import { type Bounds, listMapAssetsInfiniteOptions, type PageAssetRead } from '@/lib/api';
 import { cursorPaging, loadNextPage } from '@/lib/api/pagination';
 import { getAssetLocation } from '@/lib/library/assetFields';
@@ -24,7 +24,7 @@ const PAGE_SIZE = 100;
 function useMapAssetPages(
   bounds: Bounds,
   filter: AssetFilter,
-  enabled: boolean,
+  enabled: boolean | typeof isUncached,
 ): UseInfiniteQueryResult<InfiniteData<PageAssetRead>> {
   const { client } = useWorkspace();
   const query = { ...bounds, ...buildFilterQuery(filter, useAttributes()), limit: PAGE_SIZE };
@@ -54,4 +54,8 @@ export function useMapAssets(bounds: Bounds, filter: AssetFilter, enabled = true
   }, [merged, bounds, filter, attributes]);
 
   return { assets, isLoaded: !!query.data, query, loadNextPage: () => loadNextPage(query) };
+}
+
+export function useMapPrefetch(): void {
+  useMapAssetPages(WORLD_BOUNDS, DEFAULT_FILTER, isUncached);
 }

@@ -83,8 +83,8 @@ function SessionList({ emptyAction }: { emptyAction: ReactNode }): ReactNode {
 
   if (!live.data) return <QueryPlaceholder query={live} />;
   if (!upcoming.data) return <QueryPlaceholder query={upcoming} />;
-  if (!past.data) return <QueryPlaceholder query={past} />;
-  const pastSessions = past.data.pages.flatMap((page) => page.items);
+  if (!past.data && !past.isPaused) return <QueryPlaceholder query={past} />;
+  const pastSessions = past.data?.pages.flatMap((page) => page.items) ?? [];
 
   const header = (
     <>

@@ -6,4 +6,4 @@ export { SessionsScreen } from './SessionsScreen';
 export { shareIntoSession } from './shareIntoSession';
 export { ShareToSessionButton } from './ShareToSessionButton';
 export { useSessionNotices } from './useSessionNotices';
-export { useSessions } from './useSessions';
+export { useSessionPrefetch, useSessions } from './useSessions';

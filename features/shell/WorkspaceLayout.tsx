@@ -11,8 +11,9 @@ import { useRecoveryNotice } from '@/features/capture';
 import { MessageBanner } from '@/features/chat';
 import { FolderTreeProvider } from '@/features/folders';
 import { useSharedLocationPings } from '@/features/location-sharing';
+import { useMapPrefetch } from '@/features/map';
 import { useReminderSync } from '@/features/plan';
-import { useSessionNotices } from '@/features/sessions';
+import { useSessionNotices, useSessionPrefetch } from '@/features/sessions';
 import { useAssignmentNotices } from '@/features/tasks';
 import { useFailureToasts } from '@/features/uploads';
 import {
@@ -33,9 +34,11 @@ function WorkspaceEffects(): ReactNode {
   useReminderSync();
   useSessionNotices();
   useSharedLocationPings();
-  // Keeps the attributes and the members' names cached for offline use.
+  // Offline, these are needed even on screens that the member has not opened yet.
   useAttributes();
   useMembers();
+  useMapPrefetch();
+  useSessionPrefetch();
   return null;
 }
 

@@ -1,4 +1,5 @@
 export { RuntimeContext, useRuntime, useWorkspace, WorkspaceContext } from './context';
+export { isUncached } from './isUncached';
 export { MemberField } from './MemberField';
 export { OfflineBanner } from './OfflineBanner';
 export { ServerImage } from './ServerImage';
