@@ -6,8 +6,9 @@ import { createThemedStyles, Icon, IconButton, ListRow } from '@/components';
 import { spacing } from '@/constants/theme';
 import type { LibraryFolder } from '@/lib/library/types';
 
-import { describeFolderContents, getFolderIcon } from './folderLabels';
+import { getFolderIcon } from './folderLabels';
 import { useFolderTree } from './FolderTreeProvider';
+import { useFolderSummary } from './useFolderSummary';
 
 interface FolderCallbacks {
   isDisabled?(folder: LibraryFolder): boolean;
@@ -35,6 +36,7 @@ function FolderNode({
   const { t } = useTranslation();
   const styles = useStyles();
   const { tree } = useFolderTree();
+  const summariseFolder = useFolderSummary();
   const [isExpanded, setIsExpanded] = useState(false);
   const children = tree.listChildren(folder.id);
   return (
@@ -42,7 +44,7 @@ function FolderNode({
       <View style={styles.row}>
         <ListRow
           title={folder.name}
-          subtitle={describeFolderContents(tree, folder)}
+          subtitle={summariseFolder(folder)}
           leading={<Icon name={getFolderIcon(folder)} size={26} color="accent" />}
           trailing={null}
           disabled={callbacks.isDisabled?.(folder)}

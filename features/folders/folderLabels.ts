@@ -1,7 +1,6 @@
 import { t } from 'i18next';
 
 import type { IconName } from '@/components';
-import { joinDetails } from '@/lib/format';
 import type { FolderTree } from '@/lib/library/FolderTree';
 import type { LibraryFolder } from '@/lib/library/types';
 
@@ -10,14 +9,6 @@ export function formatFolderPath(tree: FolderTree, folderId: string | null): str
     .listPath(folderId)
     .map(({ name }) => name)
     .join(' › ');
-}
-
-export function describeFolderContents(tree: FolderTree, folder: LibraryFolder): string {
-  const childCount = tree.listChildren(folder.id).length;
-  return joinDetails(
-    childCount > 0 && t('folders.folderCount', { count: childCount }),
-    t('folders.itemCount', { count: tree.countAssets(folder) }),
-  );
 }
 
 export function getFolderIcon({

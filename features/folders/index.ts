@@ -1,13 +1,9 @@
 export { requestClipSourceUpload } from './clipSourcePrompt';
-export {
-  describeFolderAudience,
-  describeFolderContents,
-  formatFolderPath,
-  getFolderIcon,
-} from './folderLabels';
+export { describeFolderAudience, formatFolderPath, getFolderIcon } from './folderLabels';
 export { FolderPickerSheet } from './FolderPickerSheet';
 export { FolderTreeList } from './FolderTreeList';
 export { FolderTreeProvider, useFolderTree } from './FolderTreeProvider';
 export { StorageTabs } from './StorageTabs';
 export { useDestination } from './useDestination';
 export { useFolderActions } from './useFolderActions';
+export { useFolderSummary } from './useFolderSummary';

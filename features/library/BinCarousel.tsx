@@ -5,7 +5,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { Badge, Text, Touchable } from '@/components';
 import { radius, spacing } from '@/constants/theme';
 import { CoverImage } from './CoverImage';
-import { describeFolderContents, useFolderTree } from '@/features/folders';
+import { useFolderSummary, useFolderTree } from '@/features/folders';
 import type { LibraryFolder } from '@/lib/library/types';
 
 import { openFolder } from './openFolder';
@@ -18,6 +18,7 @@ interface BinCarouselProps {
 export function BinCarousel({ bins, onLongPress }: BinCarouselProps): ReactNode {
   const { t } = useTranslation();
   const { tree } = useFolderTree();
+  const summariseFolder = useFolderSummary();
   return (
     <FlatList
       horizontal
@@ -36,7 +37,7 @@ export function BinCarousel({ bins, onLongPress }: BinCarouselProps): ReactNode 
             {bin.name}
           </Text>
           <Text variant="caption" color="onSurfaceVariant" compact>
-            {describeFolderContents(tree, bin)}
+            {summariseFolder(bin)}
           </Text>
           {bin.storage === 'server' && bin.visibility === 'private' && (
             <Badge

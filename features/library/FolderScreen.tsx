@@ -15,7 +15,7 @@ import {
 } from '@/components';
 import { radius, spacing } from '@/constants/theme';
 import { AssetGrid, useAssetList } from '@/features/assets';
-import { describeFolderContents, useFolderActions, useFolderTree } from '@/features/folders';
+import { useFolderActions, useFolderSummary, useFolderTree } from '@/features/folders';
 import { useImport } from '@/features/importing';
 import { FilterChips, FilterShortcutChip, useAssetFilter } from '@/features/tags';
 import { UploadSummaryCard } from '@/features/uploads';
@@ -48,6 +48,7 @@ export function FolderScreen(): ReactNode {
 function FolderContents({ folder }: { folder: LibraryFolder }): ReactNode {
   const { t } = useTranslation();
   const { tree } = useFolderTree();
+  const summariseFolder = useFolderSummary();
   const filtering = useAssetFilter();
   const list = useAssetList(folder.storage, folder.id, filtering.filter);
   const folderActions = useFolderActions();
@@ -74,7 +75,7 @@ function FolderContents({ folder }: { folder: LibraryFolder }): ReactNode {
 
   return (
     <Screen>
-      <Header title={folder.name} subtitle={describeFolderContents(tree, folder)}>
+      <Header title={folder.name} subtitle={summariseFolder(folder)}>
         <IconButton
           icon="options-outline"
           label={t('tags.filterAndSort')}
