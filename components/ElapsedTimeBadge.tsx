@@ -3,7 +3,7 @@ import { type ReactNode } from 'react';
 import { formatDuration } from '@/lib/format';
 import { useNow } from '@/lib/useNow';
 
-import { Chip } from './Chip';
+import { Badge } from './Badge';
 
 /** A coral pill that counts up from `startTime`, in epoch milliseconds. */
 export function ElapsedTimeBadge({
@@ -14,5 +14,5 @@ export function ElapsedTimeBadge({
   startTime: number;
 }): ReactNode {
   const elapsedMs = Math.max(useNow(1000) - startTime, 0);
-  return <Chip tone="live" icon="ellipse" label={`${label} ${formatDuration(elapsedMs)}`} />;
+  return <Badge tone="live" icon="ellipse" label={`${label} ${formatDuration(elapsedMs)}`} />;
 }

@@ -18,10 +18,10 @@ export function Screen({ edgeToEdge, style, ...props }: ScreenProps): ReactNode 
   return <View style={[styles.screen, !edgeToEdge && { paddingTop: top }, style]} {...props} />;
 }
 
-/** Returns the page margin of scrolling content, with room for the home indicator. */
-export function useListPadding(): ViewStyle {
+/** Returns a style that fills a scroll view within the page margin and above the home indicator. */
+export function useContentStyle(): ViewStyle {
   const { bottom } = useSafeAreaInsets();
-  return { paddingHorizontal: spacing.page, paddingBottom: bottom + spacing.page };
+  return { flexGrow: 1, paddingHorizontal: spacing.page, paddingBottom: bottom + spacing.page };
 }
 
 /** Scrolling content with the page margin. It keeps the focused field above the keyboard. */
@@ -31,7 +31,7 @@ export function ScreenContent({ contentContainerStyle, ...props }: ScrollViewPro
     <KeyboardAwareScrollView
       bottomOffset={CONTROL_HEIGHT}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, useListPadding(), contentContainerStyle]}
+      contentContainerStyle={[styles.content, useContentStyle(), contentContainerStyle]}
       {...props}
     />
   );
@@ -46,6 +46,6 @@ export function ScreenFooter({ children }: PropsWithChildren): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
-  content: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.sm },
+  content: { gap: spacing.md, paddingTop: spacing.sm },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.page, paddingTop: spacing.sm },
 }));

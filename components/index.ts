@@ -1,3 +1,4 @@
+export { AlwaysDark, FocusedScreenTheme, LightStatusBar } from './AlwaysDark';
 export { Avatar } from './Avatar';
 export { Badge } from './Badge';
 export { Banner } from './Banner';
@@ -25,7 +26,7 @@ export { ProfileLayout } from './ProfileLayout';
 export { ProgressBar } from './ProgressBar';
 export { QueryPlaceholder, type QueryStatus } from './QueryPlaceholder';
 export { RenameSheet } from './RenameSheet';
-export { Screen, ScreenContent, ScreenFooter, useListPadding } from './Screen';
+export { Screen, ScreenContent, ScreenFooter, useContentStyle } from './Screen';
 export { Section, SectionTitle } from './Section';
 export { Sheet } from './Sheet';
 export { ListSkeleton, Skeleton } from './Skeleton';
@@ -34,14 +35,7 @@ export { SwitchRow } from './SwitchRow';
 export { Text } from './Text';
 export { FormTextField, TextField } from './TextField';
 export { TextTabs } from './TextTabs';
-export {
-  AlwaysDark,
-  createThemedStyles,
-  darkTheme,
-  LightStatusBar,
-  lightTheme,
-  useColors,
-} from './theme';
+export { createThemedStyles, darkTheme, lightTheme, useColors } from './theme';
 export { showErrorToast, showSettingsToast, showToast, ToastHost } from './Toast';
 export { Touchable } from './Touchable';
 export { type MenuAction, useActionMenu } from './useActionMenu';

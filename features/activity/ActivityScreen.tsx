@@ -16,7 +16,7 @@ import {
   Screen,
   Section,
   SelectField,
-  useListPadding,
+  useContentStyle,
 } from '@/components';
 import {
   MemberField,
@@ -73,7 +73,7 @@ export function ActivityScreen(): ReactNode {
         data={entries}
         keyExtractor={(entry) => entry.id}
         renderItem={renderEntry}
-        contentContainerStyle={useListPadding()}
+        contentContainerStyle={useContentStyle()}
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <Columns>

@@ -12,7 +12,7 @@ import {
   showErrorToast,
   Text,
   ToolButton,
-  useListPadding,
+  useContentStyle,
 } from '@/components';
 import { spacing } from '@/constants/theme';
 import { AssetHistorySection } from '@/features/activity';
@@ -47,7 +47,7 @@ export function AssetDetailScreen(): ReactNode {
 function AssetDetail({ asset }: { asset: LibraryAsset }): ReactNode {
   const { t } = useTranslation();
   const workspace = useWorkspace();
-  const contentPadding = useListPadding();
+  const contentStyle = useContentStyle();
   const { origin } = useLocalSearchParams<{ origin?: 'capture' }>();
   const folder = useFolderTree().tree.findFolder(asset.folderId);
   const actions = useAssetActions([asset], { onDeleted: goBack });
@@ -75,7 +75,7 @@ function AssetDetail({ asset }: { asset: LibraryAsset }): ReactNode {
           asset={asset}
           onPress={isDocument && !asset.remote?.hasPreview ? openDocument : openViewer}
         />
-        <View style={[styles.content, contentPadding]}>
+        <View style={[styles.content, contentStyle]}>
           <View>
             <Text variant="heading" role="heading" selectable>
               {asset.title}
@@ -85,7 +85,7 @@ function AssetDetail({ asset }: { asset: LibraryAsset }): ReactNode {
                 formatDateTime(asset.capturedAt),
                 asset.remote?.ownerName,
                 asset.width !== null && `${asset.width} × ${asset.height}`,
-                formatBytes(asset.sizeBytes).replace(' ', NO_BREAK_SPACE),
+                asset.sizeBytes > 0 && formatBytes(asset.sizeBytes).replace(' ', NO_BREAK_SPACE),
               )}
             </Text>
             <VersionBadge asset={asset} />

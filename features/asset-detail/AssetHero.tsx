@@ -26,6 +26,7 @@ export function AssetHero({ asset, onPress }: { asset: LibraryAsset; onPress(): 
   const headerHeight = useHeaderHeight();
   // A document's first page starts below the header, whose buttons would cover its title.
   const isPage = asset.kind === 'document' && asset.remote?.hasPreview;
+  const hasPicture = !!asset.deviceCopy?.thumbnailPath || !!asset.remote?.hasPreview;
   const isUnreadable =
     asset.remote?.processingState === 'failed' && !asset.deviceCopy?.thumbnailPath;
   return (
@@ -48,7 +49,9 @@ export function AssetHero({ asset, onPress }: { asset: LibraryAsset; onPress(): 
           style={styles.notice}
         />
       )}
-      {isVideo(asset) && !isUnreadable && <IconCircle icon="play" tone="overlay" size={68} />}
+      {isVideo(asset) && hasPicture && !isUnreadable && (
+        <IconCircle icon="play" tone="overlay" size={68} />
+      )}
     </Touchable>
   );
 }

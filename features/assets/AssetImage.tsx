@@ -43,12 +43,20 @@ export function AssetImage({
   const placeholderColor =
     remote?.placeholderColor ?? (isDocument ? colors.primaryContainer : colors.surfaceVariant);
 
+  function findDeviceUri(): string | null {
+    if (!deviceCopy) return null;
+    const { thumbnailPath } = deviceCopy;
+    // A thumbnail proves that the phone decodes the format. A new JPEG need not wait for one.
+    const isDecodable = !!thumbnailPath || (asset.mime === 'image/jpeg' && !remote?.hasPreview);
+    if (variant === 'preview' && kind === 'photo' && isDecodable) {
+      return deviceFiles.getOriginalUri(deviceCopy);
+    }
+    return thumbnailPath ? device.files.getUri(thumbnailPath) : null;
+  }
+
   function renderContent(): ReactNode {
-    if (deviceCopy?.thumbnailPath) {
-      const showsOriginal = variant === 'preview' && kind === 'photo';
-      const uri = showsOriginal
-        ? deviceFiles.getOriginalUri(deviceCopy)
-        : device.files.getUri(deviceCopy.thumbnailPath);
+    const uri = findDeviceUri();
+    if (uri) {
       return (
         <Image source={{ uri }} recyclingKey={asset.id} cachePolicy="memory" {...imageProps} />
       );

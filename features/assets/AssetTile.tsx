@@ -104,7 +104,13 @@ export function AssetTile({
 
 const styles = StyleSheet.create({
   tile: { aspectRatio: TILE_ASPECT_RATIO, justifyContent: 'space-between', overflow: 'hidden' },
-  badges: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.xs, padding: 6 },
+  badges: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+    padding: 6,
+  },
   caption: { paddingHorizontal: spacing.sm, paddingBottom: spacing.sm, paddingTop: spacing.xxl },
   title: { fontSize: 12, lineHeight: 16 },
   selection: { borderWidth: 4, borderColor: palette.accent },

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, EmptyState, QueryPlaceholder } from '@/components';
-import { radius } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import type { LibraryAsset } from '@/lib/library/types';
 
 import { AssetTile } from './AssetTile';
@@ -40,7 +40,7 @@ export function SheetAssetGrid({ list, emptyTitle, onPress }: SheetAssetGridProp
       <View style={styles.grid}>
         {assets.slice(0, maxTileCount).map((asset) => (
           <View key={asset.id} style={styles.cell}>
-            <AssetTile asset={asset} style={styles.tile} onPress={onPress} />
+            <AssetTile asset={asset} onPress={onPress} />
           </View>
         ))}
       </View>
@@ -52,7 +52,6 @@ export function SheetAssetGrid({ list, emptyTitle, onPress }: SheetAssetGridProp
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -3 },
-  cell: { width: '33.33%', padding: 3 },
-  tile: { borderRadius: radius.md },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.page - 1 },
+  cell: { width: '33.33%', padding: 1 },
 });

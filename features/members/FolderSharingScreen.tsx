@@ -9,7 +9,7 @@ import {
   ListRow,
   QueryPlaceholder,
   useActionMenu,
-  useListPadding,
+  useContentStyle,
 } from '@/components';
 import { getFolderIcon, useFolderActions, useFolderTree } from '@/features/folders';
 import { useMembers } from '@/features/workspace';
@@ -50,7 +50,7 @@ export function FolderSharingScreen(): ReactNode {
         data={tree.listBins('server').flatMap((bin) => tree.listSubtree(bin))}
         keyExtractor={(folder) => folder.id}
         renderItem={renderFolder}
-        contentContainerStyle={useListPadding()}
+        contentContainerStyle={useContentStyle()}
         ListEmptyComponent={
           isLoaded ? (
             <EmptyState icon="folder-outline" title={t('library.noFolders')} />

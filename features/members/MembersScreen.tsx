@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Button, ListRow, QueryPlaceholder, Section, useListPadding } from '@/components';
+import { Avatar, Button, ListRow, QueryPlaceholder, Section, useContentStyle } from '@/components';
 import { useMembers, usePullToRefresh, useWorkspace } from '@/features/workspace';
 import type { MemberRead } from '@/lib/api';
 import { joinDetails } from '@/lib/format';
@@ -44,7 +44,7 @@ export function MembersScreen(): ReactNode {
             onPress={() => setSelectedMember(member)}
           />
         )}
-        contentContainerStyle={useListPadding()}
+        contentContainerStyle={useContentStyle()}
         ListHeaderComponent={
           <>
             <InvitationSection />

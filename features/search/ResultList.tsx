@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { confirmAction, EmptyState, QueryPlaceholder, useListPadding } from '@/components';
+import { confirmAction, EmptyState, QueryPlaceholder, useContentStyle } from '@/components';
 import { openAsset } from '@/features/assets';
 import { useActiveServer, useRuntime, useWorkspace } from '@/features/workspace';
 import type { SearchResult } from '@/lib/api';
@@ -54,7 +54,7 @@ export function ResultList({
           onPress={() => openResult(item)}
         />
       )}
-      contentContainerStyle={useListPadding()}
+      contentContainerStyle={useContentStyle()}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}

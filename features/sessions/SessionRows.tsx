@@ -25,7 +25,7 @@ export function SessionRow({ session }: { session: SessionRead }): ReactNode {
       ? joinDetails(formatDateTime(startsAt), hostName)
       : joinDetails(
           formatTime(startsAt),
-          formatRelativeTime(startsAt, now),
+          dayjs(startsAt).isAfter(now) ? formatRelativeTime(startsAt, now) : t('room.notStarted'),
           isHosting && t('sessions.youAreHosting'),
         );
 

@@ -3,6 +3,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import {
   Button,
@@ -12,7 +13,7 @@ import {
   Screen,
   SectionTitle,
   TabHeader,
-  useListPadding,
+  useContentStyle,
 } from '@/components';
 import { useStreams } from '@/features/streaming';
 import {
@@ -70,7 +71,7 @@ export function SessionsScreen(): ReactNode {
 function SessionList({ emptyAction }: { emptyAction: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const { client } = useWorkspace();
-  const padding = useListPadding();
+  const contentStyle = useContentStyle();
   const pullToRefresh = usePullToRefresh();
   const live = useSessions({ state: 'live' });
   const upcoming = useSessions({ state: 'scheduled' });
@@ -117,7 +118,8 @@ function SessionList({ emptyAction }: { emptyAction: ReactNode }): ReactNode {
       keyExtractor={(session) => session.id}
       renderItem={({ item }) => <SessionRow session={item} />}
       ListHeaderComponent={header}
-      contentContainerStyle={padding}
+      ListHeaderComponentStyle={pastSessions.length === 0 && styles.fill}
+      contentContainerStyle={contentStyle}
       // A session that goes live must appear at the top, not above the scroll position.
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={() => loadNextPage(past)}
@@ -125,3 +127,7 @@ function SessionList({ emptyAction }: { emptyAction: ReactNode }): ReactNode {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  fill: { flexGrow: 1 },
+});

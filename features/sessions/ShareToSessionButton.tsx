@@ -1,7 +1,15 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, EmptyState, ListRow, QueryPlaceholder, Sheet, ToolButton } from '@/components';
+import {
+  Badge,
+  EmptyState,
+  IconCircle,
+  ListRow,
+  QueryPlaceholder,
+  Sheet,
+  ToolButton,
+} from '@/components';
 import { SharedAssetPicker } from '@/features/asset-sharing';
 import { useFolderTree } from '@/features/folders';
 import { useWorkspace } from '@/features/workspace';
@@ -27,6 +35,7 @@ function SessionChoices({ onPick }: { onPick(session: SessionRead): void }): Rea
       key={session.id}
       title={session.title}
       subtitle={describeStart(session)}
+      leading={<IconCircle icon={session.state === 'live' ? 'videocam-outline' : 'time-outline'} />}
       trailing={session.state === 'live' && <Badge tone="live" label={t('streaming.live')} />}
       onPress={() => onPick(session)}
     />

@@ -3,7 +3,7 @@ import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 
-import { ConfirmDialogHost, ToastHost, useColors } from '@/components';
+import { ConfirmDialogHost, FocusedScreenTheme, ToastHost, useColors } from '@/components';
 
 export function RootLayout(): ReactNode {
   const { background } = useColors();
@@ -13,7 +13,9 @@ export function RootLayout(): ReactNode {
       <ActionSheetProvider>
         <Stack screenOptions={{ headerShown: false }} />
       </ActionSheetProvider>
-      <ConfirmDialogHost />
+      <FocusedScreenTheme>
+        <ConfirmDialogHost />
+      </FocusedScreenTheme>
       <ToastHost />
     </ThemeProvider>
   );

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { Button, createThemedStyles, Text, useListPadding } from '@/components';
+import { Button, createThemedStyles, Text, useContentStyle } from '@/components';
 import { radius, spacing } from '@/constants/theme';
 import { useOrganisation } from '@/features/workspace';
 import type { SessionRead } from '@/lib/api';
@@ -20,14 +20,14 @@ export function GoLivePanel({
 }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const padding = useListPadding();
+  const contentStyle = useContentStyle();
   const organisation = useOrganisation();
   const isLive = !!publisher.stream?.hasVideo;
   return (
     <ScrollView
       bounces={false}
       style={styles.panel}
-      contentContainerStyle={[styles.content, padding]}
+      contentContainerStyle={[styles.content, contentStyle]}
     >
       <View>
         <Text variant="heading" role="heading">

@@ -9,15 +9,17 @@ import type { StreamRead } from '@/lib/api';
 export function StreamLabel({ stream, name }: { stream: StreamRead; name: string }): ReactNode {
   return (
     <View style={styles.label}>
-      <Icon
-        name={stream.isMuted ? 'mic-off' : 'mic'}
-        size={13}
-        color={stream.isMuted ? 'live' : 'white'}
-      />
+      {!stream.endedAt && (
+        <Icon
+          name={stream.isMuted ? 'mic-off' : 'mic'}
+          size={13}
+          color={stream.isMuted ? 'live' : 'white'}
+        />
+      )}
       <Text variant="smallStrong" color="white" compact>
         {name}
       </Text>
-      {stream.withLocation && <Icon name="location" size={13} color="success" />}
+      {!stream.endedAt && stream.withLocation && <Icon name="location" size={13} color="success" />}
     </View>
   );
 }

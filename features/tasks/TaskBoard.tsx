@@ -8,7 +8,7 @@ import {
   OptionChip,
   QueryPlaceholder,
   SectionTitle,
-  useListPadding,
+  useContentStyle,
 } from '@/components';
 import { spacing } from '@/constants/theme';
 import { usePullToRefresh, useWorkspace } from '@/features/workspace';
@@ -41,7 +41,7 @@ export function TaskBoard(): ReactNode {
       renderSectionHeader={({ section }) => <SectionTitle title={section.title} />}
       renderItem={({ item }) => <TaskRow task={item} />}
       stickySectionHeadersEnabled={false}
-      contentContainerStyle={[styles.content, useListPadding()]}
+      contentContainerStyle={[styles.content, useContentStyle()]}
       ListHeaderComponent={
         <ChipGroup>
           <OptionChip

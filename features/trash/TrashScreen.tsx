@@ -3,7 +3,7 @@ import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, Header, QueryPlaceholder, Screen, useListPadding } from '@/components';
+import { EmptyState, Header, QueryPlaceholder, Screen, useContentStyle } from '@/components';
 import { TRASH_RETENTION_DAYS } from '@/constants/limits';
 import { OfflineBanner, usePullToRefresh, useWorkspace } from '@/features/workspace';
 import {
@@ -43,7 +43,7 @@ export function TrashScreen(): ReactNode {
         renderItem={({ item }) =>
           'name' in item ? <TrashedFolderRow folder={item} /> : <TrashedAssetRow asset={item} />
         }
-        contentContainerStyle={useListPadding()}
+        contentContainerStyle={useContentStyle()}
         ListEmptyComponent={
           assets.data ? (
             <EmptyState

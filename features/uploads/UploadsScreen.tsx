@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, Card, EmptyState, Header, Screen, SwitchRow, useListPadding } from '@/components';
+import { Button, Card, EmptyState, Header, Screen, SwitchRow, useContentStyle } from '@/components';
 import { spacing } from '@/constants/theme';
 import { usePreference, useWorkspace } from '@/features/workspace';
 
@@ -32,7 +32,7 @@ export function UploadsScreen(): ReactNode {
         renderItem={({ item: { entry, asset } }) =>
           asset ? <UploadRow entry={entry} asset={asset} /> : <ChangeRow entry={entry} />
         }
-        contentContainerStyle={useListPadding()}
+        contentContainerStyle={useContentStyle()}
         ListHeaderComponent={
           <Card style={styles.settings}>
             <SwitchRow

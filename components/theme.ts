@@ -1,13 +1,9 @@
-import { useIsFocused } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
-import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   configureFonts,
   MD3DarkTheme,
   MD3LightTheme,
   type MD3Theme,
-  ThemeProvider,
   useTheme,
 } from 'react-native-paper';
 
@@ -74,19 +70,4 @@ export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>
   return function useStyles() {
     return useTheme().dark ? darkStyles : lightStyles;
   };
-}
-
-/** Shows a light status bar while the screen is focused. */
-export function LightStatusBar(): ReactNode {
-  return useIsFocused() && <StatusBar style="light" />;
-}
-
-/** Wraps a screen that is dark whatever the system's theme. */
-export function AlwaysDark({ children }: PropsWithChildren): ReactNode {
-  return (
-    <ThemeProvider theme={darkTheme}>
-      <LightStatusBar />
-      {children}
-    </ThemeProvider>
-  );
 }
