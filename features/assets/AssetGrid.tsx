@@ -25,6 +25,8 @@ interface AssetGridProps {
   isGroupedByDay?: boolean;
   header?: ReactElement;
   emptyState: ReactElement | null;
+  /** Hidden while the selection bar is shown. */
+  floatingButtons?: ReactNode;
 }
 
 /** An edge-to-edge grid. A long press starts a multi-selection. */
@@ -33,6 +35,7 @@ export function AssetGrid({
   isGroupedByDay = false,
   header,
   emptyState,
+  floatingButtons,
 }: AssetGridProps): ReactNode {
   const isFocused = useIsFocused();
   const pullToRefresh = usePullToRefresh();
@@ -96,6 +99,7 @@ export function AssetGrid({
         onEndReachedThreshold={2}
         {...pullToRefresh}
       />
+      {!isSelecting && floatingButtons}
       {isSelecting && isFocused && (
         <SelectionBar assets={selectedAssets} onClear={() => setSelectedIds([])} />
       )}

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,7 +13,7 @@ import {
   Screen,
   useActionMenu,
 } from '@/components';
-import { radius, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import { AssetGrid, useAssetList } from '@/features/assets';
 import { useFolderActions, useFolderSummary, useFolderTree } from '@/features/folders';
 import { useImport } from '@/features/importing';
@@ -24,6 +24,7 @@ import { hasCriteria } from '@/lib/library/assetFilter';
 import type { LibraryFolder } from '@/lib/library/types';
 
 import { Breadcrumbs } from './Breadcrumbs';
+import { FloatingButtons } from './FloatingButtons';
 import { NoAssetsState } from './NoAssetsState';
 import { SubfolderGrid } from './SubfolderGrid';
 
@@ -92,29 +93,13 @@ function FolderContents({ folder }: { folder: LibraryFolder }): ReactNode {
         list={list}
         isGroupedByDay={filtering.filter.sortKey === 'capturedAt'}
         header={header}
+        floatingButtons={<FloatingButtons folderId={folder.id} onImport={importing.startImport} />}
         emptyState={
           subfolders.length > 0 && !hasCriteria(filtering.filter) ? null : (
             <NoAssetsState filtering={filtering} onImport={importing.startImport} />
           )
         }
       />
-      <View style={styles.floatingButtons}>
-        <IconButton
-          icon="add"
-          tone="surface"
-          label={t('importing.title')}
-          style={styles.floatingButton}
-          onPress={importing.startImport}
-        />
-        <IconButton
-          icon="camera"
-          tone="live"
-          size={60}
-          label={t('capture.title')}
-          style={styles.floatingButton}
-          onPress={() => router.push({ pathname: '/capture', params: { folderId: folder.id } })}
-        />
-      </View>
       {folderActions.sheet}
       {importing.sheet}
       {filtering.sheet}
@@ -124,16 +109,4 @@ function FolderContents({ folder }: { folder: LibraryFolder }): ReactNode {
 
 const styles = StyleSheet.create({
   header: { gap: 10, paddingHorizontal: spacing.page },
-  floatingButtons: {
-    position: 'absolute',
-    right: spacing.page,
-    bottom: spacing.lg,
-    alignItems: 'center',
-    gap: spacing.md,
-    pointerEvents: 'box-none',
-  },
-  floatingButton: {
-    borderRadius: radius.full,
-    boxShadow: '0 4px 14px rgba(0, 0, 0, 0.25)',
-  },
 });
