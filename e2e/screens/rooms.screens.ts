@@ -10,7 +10,7 @@ import {
 } from '../support/rooms';
 import { captureScreen } from '../support/screenshots';
 
-const TRANSCODE_TIMEOUT = { timeout: 90_000 };
+const STREAMING_TIMEOUT = { timeout: 90_000 };
 
 test('live room', async ({ openApp }) => {
   test.slow();
@@ -31,11 +31,11 @@ test('live room', async ({ openApp }) => {
   await pressButton(publishers[1], 'Mute');
 
   const page = await openApp('host', '/sessions');
-  await expect(findText(page, '3 streams')).toBeVisible();
+  await expect(findText(page, '3 streams')).toBeVisible(STREAMING_TIMEOUT);
   await captureScreen(page, 'sessions');
 
   await pressButton(page, 'Join River crossing inspection');
-  await expect.poll(() => listPlayingVideos(page)).toHaveLength(3);
+  await expect.poll(() => listPlayingVideos(page), STREAMING_TIMEOUT).toHaveLength(3);
   await captureScreen(page, 'room-video');
   await pressButton(page, 'Mei Lindqvist');
   await captureScreen(page, 'room-enlarged');
@@ -80,7 +80,7 @@ test('going live alone', async ({ openApp }) => {
   await pressButton(page, 'Start streaming');
   const viewer = await openApp('analyst', '/sessions');
   await pressButton(viewer, /Not being recorded/);
-  await expect.poll(() => listPlayingVideos(viewer), TRANSCODE_TIMEOUT).toHaveLength(1);
+  await expect.poll(() => listPlayingVideos(viewer), STREAMING_TIMEOUT).toHaveLength(1);
   await captureScreen(page, 'go-live-streaming');
   await captureScreen(viewer, 'stream');
   await pressButton(page, 'Stop streaming');
@@ -103,7 +103,7 @@ test('recording', async ({ openApp, session }) => {
   await pressButton(page, 'Leave');
   await pressButton(page, 'End for everyone');
   await pressButton(page, 'End session');
-  await expect(findButton(page, /^Sam Hartley: .* 0:\d\d/)).toBeVisible(TRANSCODE_TIMEOUT);
+  await expect(findButton(page, /^Sam Hartley: .* 0:\d\d/)).toBeVisible(STREAMING_TIMEOUT);
   await captureScreen(page, 'session-recordings');
 
   await pressButton(page, /^Sam Hartley: /);

@@ -14,11 +14,11 @@ const LIGHT_COLORS = {
   road: '#FFFFFF',
 };
 const DARK_COLORS = {
-  land: '#26272A',
-  town: '#2D2E32',
-  forest: '#263A2F',
+  land: '#141517',
+  town: '#1A1B1E',
+  forest: '#17281F',
   water: '#24406F',
-  road: '#44464B',
+  road: '#383A3F',
 };
 
 /** An invented landscape whose edges match, so that it repeats without a seam. */
