@@ -4,10 +4,10 @@ import { FlatList, StyleSheet } from 'react-native';
 
 import { Badge, Text, Touchable } from '@/components';
 import { radius, spacing } from '@/constants/theme';
-import { CoverImage } from './CoverImage';
 import { useFolderSummary, useFolderTree } from '@/features/folders';
 import type { LibraryFolder } from '@/lib/library/types';
 
+import { CoverImage } from './CoverImage';
 import { openFolder } from './openFolder';
 
 interface BinCarouselProps {

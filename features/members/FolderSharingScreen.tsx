@@ -11,9 +11,9 @@ import {
   useActionMenu,
   useContentStyle,
 } from '@/components';
+import { spacing } from '@/constants/theme';
 import { getFolderIcon, useFolderActions, useFolderTree } from '@/features/folders';
 import { useMembers } from '@/features/workspace';
-import { spacing } from '@/constants/theme';
 import type { LibraryFolder } from '@/lib/library/types';
 
 import { AdminScreen } from './AdminScreen';

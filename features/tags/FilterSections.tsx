@@ -6,7 +6,7 @@ import { Button, ChipGroup, Columns, DayField, OptionChip, Section } from '@/com
 import { spacing } from '@/constants/theme';
 import { useAttributes } from '@/features/workspace';
 import { zAssetKind } from '@/lib/api/generated/zod.gen';
-import { type AssetFilter, DEFAULT_FILTER, SORT_FIELDS } from '@/lib/library/assetFilter';
+import { type AssetFilter, SORT_FIELDS } from '@/lib/library/assetFilter';
 import { applyTag } from '@/lib/library/tags';
 
 import { describeSortOrder } from './sortOrder';

@@ -16,7 +16,7 @@ import {
 /** Each change applies to the list at once. */
 export function FilterSheet({ onClose, ...props }: FilterProps & { onClose(): void }): ReactNode {
   const { t } = useTranslation();
-  const { filter, isForMap, onChange } = props;
+  const { isForMap, onChange } = props;
   return (
     <Sheet title={t(isForMap ? 'tags.filter' : 'tags.filterAndSort')} onClose={onClose}>
       <View>
