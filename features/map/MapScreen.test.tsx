@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { getOrCreateLocalBin } from '@/lib/library/recovery';
 import { respondWithPage } from '@/testing/FakeServer';
@@ -79,6 +79,17 @@ it('shows cached markers and the banner offline after a restart', async () => {
 
   expect(screen.getByRole('button', { name: 'Culvert' })).toBeOnTheScreen();
   expect(screen.getByText('Offline – showing cached data')).toBeOnTheScreen();
+});
+
+it('shows markers when it is first opened offline', async () => {
+  addServerAsset();
+  await renderApp(phone.device);
+  await act(() => phone.setOnline(false));
+
+  fireEvent.press(screen.getByRole('tab', { name: /Map/ }));
+  await settleApp();
+
+  expect(screen.getByRole('button', { name: 'Culvert' })).toBeOnTheScreen();
 });
 
 it('lists people and assets when the build has no map', async () => {

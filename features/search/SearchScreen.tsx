@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 
-import { Chip, ChipGroup, OptionChip, Screen } from '@/components';
+import { Chip, OptionChip, Screen } from '@/components';
 import { spacing } from '@/constants/theme';
 import { FilterChips, FilterShortcutChip, useAssetFilter } from '@/features/tags';
 import { OfflineBanner, useActiveServer, useWorkspace } from '@/features/workspace';
@@ -26,30 +26,34 @@ export function SearchScreen(): ReactNode {
   return (
     <Screen>
       <SearchBar text={text} onChange={setText} onSubmit={saveSearch} />
-      <View style={styles.chips}>
-        <ChipGroup>
-          <Chip
-            icon="options-outline"
-            label={t('tags.filter')}
-            aria-label={t('tags.filterAndSort')}
-            onPress={() => {
-              Keyboard.dismiss();
-              filtering.openSheet();
-            }}
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.chipRow}
+        contentContainerStyle={styles.chips}
+      >
+        <Chip
+          icon="options-outline"
+          label={t('tags.filter')}
+          aria-label={t('tags.filterAndSort')}
+          onPress={() => {
+            Keyboard.dismiss();
+            filtering.openSheet();
+          }}
+        />
+        <FilterChips controls={filtering} />
+        <FilterShortcutChip name="dates" controls={filtering} />
+        <FilterShortcutChip name="order" controls={filtering} />
+        {organisationCount > 1 && (
+          <OptionChip
+            role="checkbox"
+            label={t('search.allOrganisations')}
+            selected={allOrganisations}
+            onPress={() => setAllOrganisations(!allOrganisations)}
           />
-          <FilterChips controls={filtering} />
-          <FilterShortcutChip name="dates" controls={filtering} />
-          <FilterShortcutChip name="order" controls={filtering} />
-          {organisationCount > 1 && (
-            <OptionChip
-              role="checkbox"
-              label={t('search.allOrganisations')}
-              selected={allOrganisations}
-              onPress={() => setAllOrganisations(!allOrganisations)}
-            />
-          )}
-        </ChipGroup>
-      </View>
+        )}
+      </ScrollView>
       <OfflineBanner />
       {text.trim() !== '' || hasCriteria(filtering.filter) ? (
         <ResultList search={search} onOpen={saveSearch} />
@@ -62,5 +66,6 @@ export function SearchScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  chips: { paddingHorizontal: spacing.page, paddingBottom: spacing.xs },
+  chipRow: { flexGrow: 0, flexShrink: 0 },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.page, paddingBottom: spacing.xs },
 });

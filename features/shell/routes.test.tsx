@@ -25,6 +25,14 @@ it.each(ROUTE_TEMPLATES)('renders %s for an admin', async (template) => {
   expect(screen.getAllByRole('button')).not.toHaveLength(0);
 });
 
+it('keeps the tab bar in a folder', async () => {
+  const phone = await TestPhone.start();
+
+  await renderApp(phone.device, `/folders/${phone.bin.id}`);
+
+  expect(screen.getByRole('tab', { name: /Library/, selected: true })).toBeOnTheScreen();
+});
+
 it('offers the Library for an unknown link', async () => {
   await renderApp((await TestPhone.start()).device, '/unknown');
 
