@@ -69,3 +69,15 @@ it("resumes from the server's offset after a restart", async () => {
 
   expect(listChunks()).toEqual([{ offset: 512 * KIB, length: 512 * KIB }]);
 });
+
+it('reports progress until the asset is marked as uploaded', async () => {
+  let uploadedAt;
+  phone.workspace.uploader.progress.subscribe((progress) => {
+    const [[assetId, uploadedBytes]] = Object.entries(progress);
+    if (uploadedBytes === undefined) uploadedAt = phone.getAsset(assetId).deviceCopy.uploadedAt;
+  });
+
+  await phone.addPhoto();
+
+  expect(uploadedAt).toEqual(expect.any(Number));
+});

@@ -23,6 +23,8 @@ interface UploaderOptions {
 interface UploadControls {
   signal: AbortSignal;
   onChunkConfirmed(): Promise<void>;
+  /** Runs while the upload still has a `progress` entry, so it never shows as pending again. */
+  onFileConfirmed(): Promise<void>;
 }
 
 async function computeSha256(bytes: Uint8Array<ArrayBuffer>): Promise<string> {
@@ -47,6 +49,7 @@ export class Uploader {
         this.progress.setState({ [asset.id]: progress.offset });
         progress = await this.advanceUpload(asset, progress.offset, controls);
       }
+      await controls.onFileConfirmed();
     } finally {
       this.progress.setState({ [asset.id]: undefined });
     }

@@ -27,9 +27,14 @@ export const uploadHandlers: OperationHandlers<UploadOperation> = {
     }),
     async send({ assetId }, { deviceFiles, uploader, userData, signal, resetFailureCount }) {
       const asset = await deviceFiles.storeOriginal(assetId);
-      await uploader.uploadFile(asset, { signal, onChunkConfirmed: resetFailureCount });
-      await userData.runTransaction((transaction) => {
-        if (!signal.aborted) transaction.updateRow('assets', assetId, { uploadedAt: Date.now() });
+      await uploader.uploadFile(asset, {
+        signal,
+        onChunkConfirmed: resetFailureCount,
+        onFileConfirmed: () =>
+          userData.runTransaction((transaction) => {
+            if (signal.aborted) return;
+            transaction.updateRow('assets', assetId, { uploadedAt: Date.now() });
+          }),
       });
     },
     invalidates: LIBRARY_QUERIES,
