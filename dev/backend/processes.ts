@@ -35,20 +35,20 @@ export function startService(
   }
   const exit = once(child, 'exit');
 
-  function signalGroup(signal: NodeJS.Signals): void {
+  function killGroup(): void {
     try {
-      if (child.pid) process.kill(-child.pid, signal);
+      if (child.pid) process.kill(-child.pid, 'SIGKILL');
     } catch {
       // Every process of the group has exited.
     }
   }
 
-  const killGroup = (): void => signalGroup('SIGKILL');
   process.once('exit', killGroup);
   return {
     child,
     async stop(signal = 'SIGTERM') {
-      signalGroup(signal);
+      // The command stops its own children. Signalling them too would interrupt Celery's jobs.
+      child.kill(signal);
       await Promise.race([exit, delay(STOP_TIMEOUT_MS, undefined, { ref: false })]);
       killGroup();
       process.off('exit', killGroup);
