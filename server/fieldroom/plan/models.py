@@ -12,7 +12,8 @@ from fieldroom.sessions.models import Session
 
 class Event(OwnedRow):
     __tablename__ = "events"
-    __table_args__ = (Index(None, "org_id", "start", "id", "end"),)
+    # An overlap is bounded on one side in each index: `start` suits old months, `end` recent ones.
+    __table_args__ = (Index(None, "org_id", "start", "id", "end"), Index(None, "org_id", "end"))
 
     title: Mapped[str]
     start: Mapped[datetime]
