@@ -2,10 +2,10 @@ from datetime import datetime
 from uuid import UUID
 
 from fieldroom.activity.models import Action
-from fieldroom.core.schemas import ApiModel
+from fieldroom.core.schemas import ReadModel
 
 
-class ActivityRead(ApiModel):
+class ActivityRead(ReadModel):
     id: UUID
     org_id: UUID
     user_id: UUID

@@ -11,6 +11,7 @@ from fieldroom.core.schemas import (
     Latitude,
     Longitude,
     NotBlank,
+    ReadModel,
     Timestamp,
     TimeZoneName,
     Title,
@@ -60,7 +61,7 @@ class AssetCopy(ApiModel):
     folder_id: UUID
 
 
-class AssetRead(ApiModel):
+class AssetRead(ReadModel):
     id: UUID
     org_id: UUID
     folder_id: UUID

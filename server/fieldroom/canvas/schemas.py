@@ -4,7 +4,7 @@ from uuid import UUID
 from pydantic import Field, StringConstraints
 
 from fieldroom.core.events import ClientEvent, ServerEvent
-from fieldroom.core.schemas import ApiModel, NotBlank, WithoutNul
+from fieldroom.core.schemas import ApiModel, NotBlank, ReadModel, WithoutNul
 
 MAX_COORDINATE = 1_000_000
 MAX_STROKE_POINTS = 1000
@@ -63,7 +63,7 @@ class CanvasElementUpdate(ApiModel):
     is_erased: bool
 
 
-class CanvasElementRead(ApiModel):
+class CanvasElementRead(ReadModel):
     id: UUID
     shape: Shape
     z_index: int

@@ -7,7 +7,7 @@ from pydantic import Field, StringConstraints, model_validator
 from fieldroom.chat.models import ChannelType
 from fieldroom.core.events import ClientEvent, ServerEvent
 from fieldroom.core.limits import MAX_MESSAGE_LENGTH, MAX_NAME_LENGTH
-from fieldroom.core.schemas import ApiModel, Name, WithoutNul
+from fieldroom.core.schemas import ApiModel, Name, ReadModel, WithoutNul
 
 MAX_MEMBER_IDS = 1000
 MAX_SEQUENCE = 2**53 - 1
@@ -57,7 +57,7 @@ class MessageCreate(ApiModel):
         return self
 
 
-class MessageRead(ApiModel):
+class MessageRead(ReadModel):
     """`assetId` is null while `hasAttachment` is true if the reader may no longer see the asset."""
 
     id: UUID
@@ -72,7 +72,7 @@ class MessageRead(ApiModel):
     created_at: datetime
 
 
-class ChannelRead(ApiModel):
+class ChannelRead(ReadModel):
     """A channel as the caller sees it. `unreadCount` stops at 100."""
 
     id: UUID

@@ -2,6 +2,7 @@ import base64
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from datetime import UTC, datetime
+from functools import cache
 from typing import Annotated, Any, Generic, TypeVar
 
 from fastapi import Depends, Query
@@ -54,15 +55,18 @@ def encode_cursor(values: Sequence[object]) -> str:
     return base64.urlsafe_b64encode(to_json(list(values))).decode()
 
 
+@cache
+def get_cursor_adapter(python_type: type) -> TypeAdapter[Any]:
+    return TypeAdapter(CURSOR_VALUE_TYPES.get(python_type, python_type))
+
+
 def decode_cursor(cursor: str, keys: Sequence[SortKey]) -> list[object]:
-    value_types = [
-        CURSOR_VALUE_TYPES.get(key.type.python_type, key.type.python_type) for key in keys
-    ]
+    python_types: list[type] = [key.type.python_type for key in keys]
     try:
-        values = TypeAdapter(list[object]).validate_json(base64.urlsafe_b64decode(cursor))
+        values = get_cursor_adapter(list).validate_json(base64.urlsafe_b64decode(cursor))
         return [
-            TypeAdapter(value_type).validate_python(value)
-            for value_type, value in zip(value_types, values, strict=True)
+            get_cursor_adapter(python_type).validate_python(value)
+            for python_type, value in zip(python_types, values, strict=True)
         ]
     except ValueError as error:
         raise InvalidInputError("invalid_cursor", "cursor was not issued by this list.") from error

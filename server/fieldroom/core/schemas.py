@@ -23,6 +23,12 @@ class ApiModel(BaseModel):
     )
 
 
+class ReadModel(ApiModel):
+    """A response built from a row. Looking up camelCase attributes first would only cost time."""
+
+    model_config = ConfigDict(validate_by_alias=False)
+
+
 def reject_nul(text: str) -> str:
     if "\0" in text:
         raise ValueError("must not contain a NUL character")

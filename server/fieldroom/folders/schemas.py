@@ -3,7 +3,7 @@ from typing import Literal
 from uuid import UUID
 
 from fieldroom.core.events import ServerEvent
-from fieldroom.core.schemas import ApiModel, Name
+from fieldroom.core.schemas import ApiModel, Name, ReadModel
 from fieldroom.folders.models import Visibility
 
 
@@ -22,7 +22,7 @@ class FolderUpdate(ApiModel):
     visibility: Visibility | None = None
 
 
-class FolderRead(ApiModel):
+class FolderRead(ReadModel):
     id: UUID
     org_id: UUID
     parent_id: UUID | None

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from fieldroom.core.schemas import ApiModel
+from fieldroom.core.schemas import ApiModel, ReadModel
 from fieldroom.organisations.permissions import Role
 from fieldroom.organisations.schemas import Email
 
@@ -12,7 +12,7 @@ class InvitationCreate(ApiModel):
     role: Role
 
 
-class InvitationRead(ApiModel):
+class InvitationRead(ReadModel):
     id: UUID
     email: str
     role: Role

@@ -6,7 +6,7 @@ from pydantic import Field
 
 from fieldroom.assets.models import AssetKind
 from fieldroom.core.events import ClientEvent, ServerEvent
-from fieldroom.core.schemas import ApiModel, Latitude, Longitude, Timestamp
+from fieldroom.core.schemas import ApiModel, Latitude, Longitude, ReadModel, Timestamp
 
 
 class LocationSharingUpdate(ApiModel):
@@ -21,7 +21,7 @@ class PingCreate(ApiModel):
     stream_id: UUID | None = None
 
 
-class PositionRead(ApiModel):
+class PositionRead(ReadModel):
     user_id: UUID
     lat: float
     lng: float

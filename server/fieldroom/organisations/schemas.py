@@ -4,7 +4,7 @@ from uuid import UUID
 from pydantic import AfterValidator, EmailStr
 
 from fieldroom.core.events import ServerEvent
-from fieldroom.core.schemas import ApiModel, Name
+from fieldroom.core.schemas import ApiModel, Name, ReadModel
 from fieldroom.organisations.permissions import Permission, Role
 
 Email = Annotated[EmailStr, AfterValidator(str.lower)]
@@ -15,7 +15,7 @@ class OrganisationCreate(ApiModel):
     admin_email: Email
 
 
-class OrganisationRead(ApiModel):
+class OrganisationRead(ReadModel):
     """An organisation with the caller's role in it."""
 
     id: UUID
@@ -24,7 +24,7 @@ class OrganisationRead(ApiModel):
     permissions: list[Permission]
 
 
-class MemberRead(ApiModel):
+class MemberRead(ReadModel):
     user_id: UUID
     org_id: UUID
     display_name: str

@@ -3,7 +3,7 @@ from typing import Literal
 from uuid import UUID
 
 from fieldroom.core.events import ServerEvent
-from fieldroom.core.schemas import ApiModel, Timestamp, Title
+from fieldroom.core.schemas import ApiModel, ReadModel, Timestamp, Title
 from fieldroom.plan.models import TaskStatus
 
 
@@ -24,7 +24,7 @@ class EventUpdate(ApiModel):
     session_id: UUID | None = None
 
 
-class EventRead(ApiModel):
+class EventRead(ReadModel):
     id: UUID
     org_id: UUID
     owner_id: UUID
@@ -56,7 +56,7 @@ class TaskUpdate(ApiModel):
     status: TaskStatus | None = None
 
 
-class TaskRead(ApiModel):
+class TaskRead(ReadModel):
     id: UUID
     org_id: UUID
     owner_id: UUID

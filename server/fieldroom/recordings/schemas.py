@@ -4,11 +4,11 @@ from uuid import UUID
 
 from fieldroom.assets.schemas import AssetRead
 from fieldroom.core.events import ServerEvent
-from fieldroom.core.schemas import ApiModel
+from fieldroom.core.schemas import ReadModel
 from fieldroom.recordings.models import RecordingState
 
 
-class RecordingRead(ApiModel):
+class RecordingRead(ReadModel):
     id: UUID
     session_id: UUID
     state: RecordingState
@@ -23,7 +23,7 @@ class RecordingWithAssets(RecordingRead):
     assets: list[AssetRead]
 
 
-class TrackPointRead(ApiModel):
+class TrackPointRead(ReadModel):
     # The position in the video.
     offset_ms: int
     lat: float

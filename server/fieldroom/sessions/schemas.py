@@ -4,7 +4,7 @@ from uuid import UUID
 
 from fieldroom.assets.schemas import AssetRead
 from fieldroom.core.events import ClientEvent, ServerEvent
-from fieldroom.core.schemas import ApiModel, Timestamp, Title
+from fieldroom.core.schemas import ApiModel, ReadModel, Timestamp, Title
 from fieldroom.sessions.models import SessionState
 
 
@@ -21,12 +21,12 @@ class SessionUpdate(ApiModel):
     starts_at: Timestamp | None = None
 
 
-class ParticipantRead(ApiModel):
+class ParticipantRead(ReadModel):
     user_id: UUID
     display_name: str
 
 
-class SessionRead(ApiModel):
+class SessionRead(ReadModel):
     id: UUID
     org_id: UUID
     title: str
@@ -49,7 +49,7 @@ class SharedItemCreate(ApiModel):
     asset_id: UUID
 
 
-class SharedItemRead(ApiModel):
+class SharedItemRead(ReadModel):
     session_id: UUID
     asset_id: UUID
     shared_by: UUID

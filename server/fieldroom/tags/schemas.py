@@ -4,7 +4,7 @@ from uuid import UUID
 from pydantic import AfterValidator, ConfigDict, Field
 
 from fieldroom.core.events import ServerEvent
-from fieldroom.core.schemas import ApiModel, Name, Title
+from fieldroom.core.schemas import ApiModel, Name, ReadModel, Title
 from fieldroom.tags.models import AttributeType, normalise_label
 
 MAX_CHOICES = 100
@@ -40,7 +40,7 @@ class AttributeUpdate(ApiModel):
     choices: Choices | None = None
 
 
-class AttributeRead(ApiModel):
+class AttributeRead(ReadModel):
     id: UUID
     org_id: UUID
     name: str
@@ -61,7 +61,7 @@ class TagUpdate(ApiModel):
     value: Title
 
 
-class TagRead(ApiModel):
+class TagRead(ReadModel):
     asset_id: UUID
     attribute_id: UUID
     value: str
