@@ -28,9 +28,11 @@ async function listConsoleWarnings(page: Page): Promise<string[]> {
  */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   await page.waitForTimeout(ANIMATION_DURATION_MS);
-  await page.waitForFunction(() =>
-    [...document.images].every((image) => image.complete || !image.checkVisibility()),
-  );
+  await page.waitForFunction(() => {
+    // A lazy image outside the viewport would never complete.
+    for (const image of document.images) image.loading = 'eager';
+    return [...document.images].every((image) => image.complete);
+  });
   const directory = test.info().project.name.replace('screens-', '');
   await page.screenshot({ path: `screenshots/${directory}/${name}.png` });
 
