@@ -49,10 +49,12 @@ def decode_photo(path: Path, min_long_edge: int, *, has_container_rotation: bool
             scale = min(min_long_edge / max(width, height), 1)
             source.draft(None, (max(int(width * scale), 1), max(int(height * scale), 1)))
             image = convert_to_srgb(source)
-            image = image.reduce(max(max(image.size) // min_long_edge, 1))
+            image.load()
     except (OSError, SyntaxError, ValueError, EOFError, Image.DecompressionBombError) as error:
         raise UnreadableMediaError(f"Pillow cannot decode the file: {error}") from error
 
+    if (factor := max(image.size) // min_long_edge) > 1:
+        image = image.reduce(factor)
     if orientation in TRANSPOSE_BY_ORIENTATION:
         image = image.transpose(TRANSPOSE_BY_ORIENTATION[orientation])
     if orientation in SIDEWAYS_ORIENTATIONS:
@@ -91,4 +93,5 @@ def convert_to_srgb(image: Image.Image) -> Image.Image:
                 )
                 or image
             )
-    return image.convert("RGB")
+    # `convert` would copy an image that is already RGB.
+    return image if image.mode == "RGB" else image.convert("RGB")
