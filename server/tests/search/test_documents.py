@@ -87,8 +87,13 @@ def test_long_text_is_cut_at_the_limit(extract_text, record, encoding):
     assert (len(text), text[-len(record) :]) == (MAX_TEXT_LENGTH, record)
 
 
-def test_legacy_encoding_keeps_its_ascii_text(extract_text):
-    assert extract_text("Gearbox,80 °C".encode("cp1252")).strip() == "Gearbox,80 \ufffdC"
+@pytest.mark.parametrize("text", ["Gearbox,80 °C", "Café", "Müller;“£400”;12 €"])
+def test_windows_1252_text_is_read_exactly(extract_text, text):
+    assert extract_text(text.encode("cp1252")).strip() == text
+
+
+def test_utf_8_character_after_a_long_ascii_prefix_is_read(extract_text):
+    assert extract_text(("pier " * 100_000 + "façade").encode()).split()[-1] == "façade"
 
 
 def test_cell_outside_the_declared_range_of_a_sheet_is_read(extract_text):
