@@ -41,8 +41,6 @@ async def create_channel(
     channel = await find_created_row(db, member, Channel, body.id, response)
     if channel is None and (channel := await service.find_direct_channel(db, member, body)):
         response.status_code = HTTPStatus.OK
-        # Restores the access of a member who left the organisation and joined again.
-        await service.add_members(db, channel, body.member_ids | {member.user_id})
     channel = channel or await service.create_channel(db, member, body)
     return await queries.get_channel_summary(db, member, channel.id)
 

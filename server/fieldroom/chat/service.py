@@ -1,8 +1,8 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import delete, func, select
-from sqlalchemy.dialects.postgresql import Insert, insert
+from sqlalchemy import any_, delete, select, update
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldroom.activity.models import Action
@@ -83,6 +83,12 @@ async def rename_channel(db: AsyncSession, channel_id: UUID, name: str) -> None:
     await publish_channel_update(db, channel)
 
 
+async def delete_channel(db: AsyncSession, channel_id: UUID) -> None:
+    channel = await db.get_one(Channel, channel_id)
+    await publish_channel_update(db, channel)
+    await db.delete(channel)
+
+
 def require_private_group(channel: Channel) -> None:
     if channel.type is not ChannelType.GROUP or channel.is_session:
         detail = f"Channel {channel.id} is a direct, broadcast or session channel."
@@ -96,17 +102,17 @@ def require_rename_permission(member: Member, channel: Channel) -> None:
         require_private_group(channel)
 
 
-def build_membership_insert(
-    channel: Channel, user_ids: Collection[UUID], last_read_sequence: int
-) -> Insert:
+async def insert_memberships(
+    db: AsyncSession, channel: Channel, user_ids: Collection[UUID], last_read_sequence: int
+) -> None:
+    """Insert a row for each of `user_ids` that has none."""
     shared_values = {
         "channel_id": channel.id,
         "org_id": channel.org_id,
         "last_read_sequence": last_read_sequence,
     }
-    return insert(ChannelMember).values(
-        [shared_values | {"user_id": user_id} for user_id in sorted(user_ids)]
-    )
+    rows = [shared_values | {"user_id": user_id} for user_id in sorted(user_ids)]
+    await db.execute(insert(ChannelMember).values(rows).on_conflict_do_nothing())
 
 
 async def add_members(db: AsyncSession, channel: Channel, user_ids: set[UUID]) -> None:
@@ -117,9 +123,19 @@ async def add_members(db: AsyncSession, channel: Channel, user_ids: set[UUID]) -
     if unknown_ids := user_ids.difference(known_ids):
         detail = f"memberIds contains {min(unknown_ids)}, which is not in the organisation."
         raise InvalidInputError("unknown_member", detail)
-    statement = build_membership_insert(channel, user_ids, channel.last_sequence)
-    await db.execute(statement.on_conflict_do_nothing())
+    await insert_memberships(db, channel, user_ids, channel.last_sequence)
     await publish_channel_update(db, channel)
+
+
+async def restore_direct_channels(db: AsyncSession, member: Member) -> None:
+    """Give a member who was removed, and has joined again, their direct channels back."""
+    channels = await db.scalars(
+        select(Channel).where(
+            Channel.org_id == member.org_id, any_(Channel.direct_user_ids) == member.user_id
+        )
+    )
+    for channel in channels:
+        await add_members(db, channel, {member.user_id})
 
 
 async def remove_member(db: AsyncSession, member: Member, channel: Channel, user_id: UUID) -> None:
@@ -138,11 +154,14 @@ async def advance_read_position(
     db: AsyncSession, member: Member, channel: Channel, sequence: int
 ) -> None:
     sequence = min(sequence, channel.last_sequence)
+    # In any other channel the row grants access, so an insert could undo a concurrent removal.
+    if channel.is_organisation_wide:
+        await insert_memberships(db, channel, [member.user_id], sequence)
     await db.execute(
-        build_membership_insert(channel, [member.user_id], sequence).on_conflict_do_update(
-            index_elements=[ChannelMember.channel_id, ChannelMember.user_id],
-            set_={"last_read_sequence": func.greatest(ChannelMember.last_read_sequence, sequence)},
-        )
+        update(ChannelMember)
+        .filter_by(channel_id=channel.id, user_id=member.user_id)
+        .where(ChannelMember.last_read_sequence < sequence)
+        .values(last_read_sequence=sequence)
     )
     audience = Audience(org_id=member.org_id, user_ids={member.user_id})
     publish_after_commit(db, ChannelUpdated(channel_id=channel.id), audience)

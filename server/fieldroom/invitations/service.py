@@ -6,7 +6,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from fieldroom.activity.models import Action
 from fieldroom.activity.service import record_activity
 from fieldroom.auth.models import User
+from fieldroom.chat.service import restore_direct_channels
 from fieldroom.core.clock import get_utc_now
+from fieldroom.core.database import acquire_lock
 from fieldroom.core.errors import ConflictError, NotFoundError
 from fieldroom.core.events import Audience, publish_after_commit
 from fieldroom.core.settings import get_settings
@@ -39,6 +41,8 @@ async def create_invitation(
 
 
 async def check_new_address(db: AsyncSession, org_id: UUID, email: str) -> None:
+    """Refuse an address that is invited or a member's. Concurrent invitations wait in turn."""
+    await acquire_lock(db, f"invitation:{org_id}:{email}")
     if await db.scalar(select_pending_invitations(org_id).filter_by(email=email)):
         raise ConflictError("already_invited", f"{email} has a pending invitation.")
     if await db.scalar(
@@ -92,6 +96,7 @@ async def accept_invitations(db: AsyncSession, user: User) -> None:
             continue
         member = Member(org_id=invitation.org_id, user_id=user.id, role=invitation.role)
         db.add(member)
+        await restore_direct_channels(db, member)
         record_activity(db, member, Action.MEMBER_JOINED, user.id, user.display_name)
         event = MemberUpdated(user_id=user.id, role=member.role)
         publish_after_commit(db, event, Audience(org_id=member.org_id))

@@ -1,12 +1,16 @@
 import asyncio
 
 import pytest
+from sqlalchemy import delete
 
+from fieldroom.chat.models import ChannelMember
 from fieldroom.chat.service import create_session_channel
 from fieldroom.core.database import open_transaction
 from tests.support.chat import create_channel, post_channel, post_message
 from tests.support.clients import get_problem
 from tests.support.factories import list_logged_actions
+from tests.support.locks import start_blocked_request
+from tests.support.members import post_invitation, remove_member
 
 
 @pytest.fixture
@@ -40,6 +44,17 @@ async def test_direct_channel_takes_no_third_member(field, analyst, host):
     )
 
     assert get_problem(response) == (422, "channel_not_editable")
+
+
+async def test_member_who_rejoins_gets_the_direct_channel_back(admin, field, analyst):
+    channel_id = await create_channel(field, "direct", analyst)
+    await post_message(field, channel_id, "Before")
+    await remove_member(admin, analyst)
+
+    await post_invitation(admin, analyst.member.user.verified_email)
+    await post_message(field, channel_id, "After")
+
+    assert await analyst.list_values("/channels", "unreadCount") == [1]
 
 
 async def test_member_of_another_organisation_cannot_be_added(field, foreign_admin):
@@ -137,6 +152,21 @@ async def test_read_position_is_monotonic_and_bounded(field, analyst, group_id):
         await analyst.put(f"/channels/{group_id}/read-position", json={"sequence": sequence})
 
     assert await analyst.list_values("/channels", "lastReadSequence") == [1]
+
+
+async def test_read_position_sent_during_a_removal_does_not_restore_access(
+    field, analyst, group_id
+):
+    await post_message(field, group_id)
+
+    async with open_transaction() as db:
+        await db.execute(delete(ChannelMember).filter_by(user_id=analyst.member.user_id))
+        update = await start_blocked_request(
+            analyst.put(f"/channels/{group_id}/read-position", json={"sequence": 1})
+        )
+    await update
+
+    assert await analyst.list_values("/channels", "id") == []
 
 
 async def test_session_channel_is_open_to_its_organisation_only(

@@ -1,6 +1,10 @@
 from httpx2 import URL
+from sqlalchemy import select
 
+from fieldroom.core.database import open_transaction
+from fieldroom.organisations.models import Organisation
 from tests.support.clients import get_problem
+from tests.support.locks import start_blocked_request
 from tests.support.members import post_invitation
 
 
@@ -24,6 +28,14 @@ async def test_second_invitation_of_one_address_conflicts(admin):
         409,
         "already_invited",
     )
+
+
+async def test_concurrent_invitations_of_one_address_conflict(admin):
+    async with open_transaction() as db:
+        await db.execute(select(Organisation).with_for_update())
+        requests = [await start_blocked_request(post_invitation(admin)) for _ in range(2)]
+
+    assert [(await request).status_code for request in requests] == [201, 409]
 
 
 async def test_invitation_of_a_member_conflicts(admin, field):
