@@ -1,7 +1,7 @@
 """Tells members about scheduled sessions, with a calendar entry."""
 
 import math
-from datetime import UTC, timedelta
+from datetime import UTC, datetime, timedelta
 from typing import Literal
 
 import icalendar
@@ -22,11 +22,13 @@ CALENDAR_ENTRY_DURATION = timedelta(hours=1)
 ScheduleChange = Literal["scheduled", "rescheduled", "cancelled"]
 
 
+def is_announced_by_mail(starts_at: datetime) -> bool:
+    return starts_at >= get_utc_now() + MIN_NOTICE
+
+
 async def queue_session_mail(
     db: AsyncSession, member: Member, session: Session, change: ScheduleChange
 ) -> None:
-    if session.starts_at < get_utc_now() + MIN_NOTICE:
-        return
     recipients = await db.scalars(
         select(User.verified_email).join(Member).where(Member.org_id == session.org_id)
     )

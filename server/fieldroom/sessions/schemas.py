@@ -15,7 +15,7 @@ class SessionCreate(ApiModel):
 
 
 class SessionUpdate(ApiModel):
-    """An absent field is unchanged."""
+    """An absent field is unchanged, and so is `startsAt` once the session has started."""
 
     title: Title | None = None
     starts_at: Timestamp | None = None

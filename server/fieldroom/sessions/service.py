@@ -1,8 +1,9 @@
+from datetime import datetime
+
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldroom.activity.models import Action
-from fieldroom.chat.models import Channel
-from fieldroom.chat.service import create_session_channel, rename_channel
+from fieldroom.chat.service import create_session_channel, delete_channel, rename_channel
 from fieldroom.core.clock import get_utc_now
 from fieldroom.core.errors import ConflictError
 from fieldroom.core.events import Audience, publish_after_commit
@@ -10,7 +11,7 @@ from fieldroom.organisations.models import Member
 from fieldroom.organisations.permissions import Permission
 from fieldroom.recordings.service import stop_recording
 from fieldroom.sessions.events import publish_session_update, record_session_change
-from fieldroom.sessions.mail import queue_session_mail
+from fieldroom.sessions.mail import is_announced_by_mail, queue_session_mail
 from fieldroom.sessions.models import Session, SessionState
 from fieldroom.sessions.queries import require_live, require_not_ended
 from fieldroom.sessions.schemas import SessionCreate, SessionStarted, SessionUpdate
@@ -28,7 +29,8 @@ async def create_session(db: AsyncSession, member: Member, request: SessionCreat
     )
     db.add(session)
     record_session_change(db, member, session, Action.SESSION_CREATED)
-    await queue_session_mail(db, member, session, "scheduled")
+    if is_announced_by_mail(session.starts_at):
+        await queue_session_mail(db, member, session, "scheduled")
 
 
 async def update_session(
@@ -38,20 +40,30 @@ async def update_session(
     if request.title is not None:
         session.title = request.title
         await rename_channel(db, session.channel_id, request.title)
-    if request.starts_at is not None and request.starts_at != session.starts_at:
-        session.starts_at = request.starts_at
-        await queue_session_mail(db, member, session, "rescheduled")
+    if request.starts_at is not None and session.state is SessionState.SCHEDULED:
+        await reschedule_session(db, member, session, request.starts_at)
     publish_session_update(db, session)
+
+
+async def reschedule_session(
+    db: AsyncSession, member: Member, session: Session, starts_at: datetime
+) -> None:
+    previous_starts_at = session.starts_at
+    session.starts_at = starts_at
+    # The previous time counts too, since calendars hold it until a mail replaces it.
+    if starts_at != previous_starts_at and is_announced_by_mail(max(starts_at, previous_starts_at)):
+        await queue_session_mail(db, member, session, "rescheduled")
 
 
 async def cancel_session(db: AsyncSession, member: Member, session: Session) -> None:
     member.require_ownership(session)
     if session.state is not SessionState.SCHEDULED:
         raise ConflictError("session_already_started", f"Session {session.id} has started.")
-    await queue_session_mail(db, member, session, "cancelled")
+    if is_announced_by_mail(session.starts_at):
+        await queue_session_mail(db, member, session, "cancelled")
     await db.delete(session)
     await db.flush()
-    await db.delete(await db.get_one(Channel, session.channel_id))
+    await delete_channel(db, session.channel_id)
     record_session_change(db, member, session, Action.SESSION_CANCELLED)
 
 

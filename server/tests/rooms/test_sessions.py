@@ -48,6 +48,12 @@ async def test_renaming_a_session_renames_its_channel(host, session, session_pat
     assert (await host.get_json(f"/channels/{session['channelId']}"))["name"] == "Debrief"
 
 
+async def test_started_session_keeps_its_start_time(host, session, session_path):
+    response = await host.patch(session_path, json={"startsAt": "2099-03-01T10:30:00Z"})
+
+    assert response.json()["startsAt"] == session["startsAt"]
+
+
 async def test_another_host_cannot_edit_the_session(create_client, session_path):
     response = await (await create_client(Role.HOST)).patch(session_path, json={"title": "Mine"})
 
@@ -61,6 +67,16 @@ async def test_cancelling_deletes_a_scheduled_session(host, folder):
     await host.delete(session_path)
 
     assert await host.list_values("/sessions", "id") == []
+
+
+async def test_cancelling_announces_the_deleted_channel(host, field, open_socket):
+    session = await create_session(host)
+    socket = await open_socket(field)
+
+    await host.delete(f"/sessions/{session['id']}")
+
+    expected = {"type": "channel.updated", "channelId": session["channelId"]}
+    assert expected in await socket.drain_events()
 
 
 async def test_live_session_cannot_be_cancelled(host, session_path):
