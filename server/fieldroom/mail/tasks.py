@@ -1,9 +1,10 @@
 from datetime import timedelta
+from email.header import Header
 from email.message import EmailMessage
 
 import aiosmtplib
 import structlog
-from sqlalchemy import select
+from sqlalchemy import delete, select
 
 from fieldroom.core.clock import get_utc_now
 from fieldroom.core.database import open_transaction
@@ -16,18 +17,29 @@ IMPLICIT_TLS_PORT = 465
 SMTP_TIMEOUT_SECONDS = 20
 # The delay doubles from two minutes, so the attempts span about 17 hours.
 MAX_ATTEMPTS = 10
+# RFC 2047, section 2.
+MAX_ENCODED_LINE_LENGTH = 76
 
 logger = structlog.get_logger()
 
 
 @define_periodic_job(timedelta(minutes=1))
 async def deliver_due_mail() -> None:
-    while await deliver_next_mail():
-        pass
+    while mail := await claim_due_mail():
+        try:
+            await send_mail(mail)
+        except (aiosmtplib.SMTPException, OSError, ValueError) as error:
+            logger.warning("mail_not_sent", attempt_count=mail.attempt_count, reason=str(error))
+            # Any fault but a bad address would fail the other messages too, each after a timeout.
+            if not isinstance(error, aiosmtplib.SMTPRecipientsRefused | ValueError):
+                return
+        else:
+            async with open_transaction() as db:
+                await db.execute(delete(OutgoingMail).filter_by(id=mail.id))
 
 
-async def deliver_next_mail() -> bool:
-    """Return whether a message was sent. A failure ends the run, which frees the worker."""
+async def claim_due_mail() -> OutgoingMail | None:
+    """Count the attempt before it is made, so that no message can block the queue."""
     async with open_transaction() as db:
         mail = await db.scalar(
             select(OutgoingMail)
@@ -36,19 +48,12 @@ async def deliver_next_mail() -> bool:
             .limit(1)
             .with_for_update(skip_locked=True)
         )
-        if mail is None:
-            return False
-        try:
-            await send_message(build_message(mail))
-        except (aiosmtplib.SMTPException, OSError) as error:
+        if mail is not None:
             mail.attempt_count += 1
             mail.next_attempt_at = get_utc_now() + timedelta(minutes=2**mail.attempt_count)
-            logger.warning("mail_not_sent", attempt_count=mail.attempt_count, reason=str(error))
             if mail.attempt_count == MAX_ATTEMPTS:
                 await db.delete(mail)
-            return False
-        await db.delete(mail)
-    return True
+    return mail
 
 
 def build_message(mail: OutgoingMail) -> EmailMessage:
@@ -56,7 +61,9 @@ def build_message(mail: OutgoingMail) -> EmailMessage:
     message["From"] = get_mail_settings().mail_sender
     message["To"] = mail.recipient
     # A title may hold line breaks, which a header cannot.
-    message["Subject"] = " ".join(mail.subject.split())
+    subject = Header(" ".join(mail.subject.split()), "utf-8", MAX_ENCODED_LINE_LENGTH, "Subject")
+    # An assignment would decode the encoded words in a title, line breaks included.
+    message.set_raw("Subject", subject.encode())
     message["Date"] = get_utc_now()
     message["Message-ID"] = f"<{mail.id}@{get_settings().public_url.host}>"
     message.set_content(mail.body)
@@ -65,11 +72,12 @@ def build_message(mail: OutgoingMail) -> EmailMessage:
     return message
 
 
-async def send_message(message: EmailMessage) -> None:
+async def send_mail(mail: OutgoingMail) -> None:
     settings = get_mail_settings()
     uses_implicit_tls = settings.smtp_port == IMPLICIT_TLS_PORT
     await aiosmtplib.send(
-        message,
+        build_message(mail),
+        recipients=[mail.recipient],
         hostname=settings.smtp_host,
         port=settings.smtp_port,
         username=settings.smtp_username,
