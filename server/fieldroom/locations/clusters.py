@@ -69,6 +69,8 @@ async def fetch_clusters(
     }
     edge_array = literal(sorted(column_edges), ARRAY(Float))
     columns = select(func.unnest(edge_array, type_=Float).label("edge")).subquery()
+    # Rows count from the pole: PostgreSQL raises an error if a tiny latitude's product underflows.
+    row_index = func.floor((Asset.lat + 90) * compute_cells_per_degree(bounds.north - bounds.south))
     # One range per column makes the planner scan only the index, even when every asset is in view.
     cells = (
         select(
@@ -81,7 +83,7 @@ async def fetch_clusters(
         )
         .where(is_mapped, is_within(bounds))
         .where(Asset.lng >= columns.c.edge, Asset.lng < columns.c.edge + 1 / columns_per_degree)
-        .group_by(func.floor(Asset.lat * compute_cells_per_degree(bounds.north - bounds.south)))
+        .group_by(row_index)
         .lateral()
     )
     cover = (

@@ -23,14 +23,21 @@ def is_position_expired() -> ColumnElement[bool]:
 
 async def authorise_ping(db: AsyncSession, member: Member, ping: PingCreate) -> None:
     """Accept a ping only while the member shares their location or streams with it."""
-    if ping.stream_id is None:
-        consent = select(Member.share_location).filter_by(user_id=member.user_id)
-    else:
-        consent = select(Stream.with_location).filter_by(
-            id=ping.stream_id, owner_id=member.user_id, ended_at=None
+    # The locks order the ping against a request that removes the member or turns sharing off.
+    has_consent = await db.scalar(
+        select(Member.share_location)
+        .filter_by(org_id=member.org_id, user_id=member.user_id)
+        .with_for_update(read=True)
+    )
+    is_member = has_consent is not None
+    if is_member and ping.stream_id is not None:
+        has_consent = await db.scalar(
+            select(Stream.with_location)
+            .filter_by(id=ping.stream_id, org_id=member.org_id, owner_id=member.user_id)
+            .where(Stream.ended_at.is_(None))
+            .with_for_update(read=True)
         )
-    # The lock orders the ping against a concurrent request that turns sharing off.
-    if not await db.scalar(consent.filter_by(org_id=member.org_id).with_for_update(read=True)):
+    if not has_consent:
         detail = "shareLocation is off, or streamId is not the member's stream with location."
         raise ForbiddenError("location_not_shared", detail)
 

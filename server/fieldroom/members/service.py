@@ -34,8 +34,10 @@ async def remove_member(db: AsyncSession, admin: Member, user_id: UUID) -> None:
     """End the membership. Content refers to the user, not to the member, so it stays."""
     member = await lock_managed_member(db, admin, user_id)
     record_activity(db, admin, Action.MEMBER_REMOVED, user_id, member.display_name)
-    await remove_position(db, member)
+    # A ping locks the member before the position. The opposite order would deadlock with it.
     await db.delete(member)
+    await db.flush()
+    await remove_position(db, member)
     await finish_member_change(db, admin.org_id, MemberUpdated(user_id=user_id, role=None))
 
 

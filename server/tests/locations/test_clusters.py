@@ -45,6 +45,12 @@ async def test_bounds_of_a_cluster_list_assets_at_identical_coordinates(field, f
     assert await field.list_values("/map/assets", "title", **bounds) == ["Newer", "Older"]
 
 
+async def test_subnormal_latitude_is_clustered(field, folder):
+    await field.upload_file(folder, b"data", lat=5e-324, lng=30)
+
+    assert await field.list_values("/map/clusters", "count", **WORLD) == [1]
+
+
 async def test_private_asset_is_in_no_count_cover_or_list(analyst, folder, private_folder):
     await create_asset(folder, lat=55, lng=-4, title="Shared")
     await create_asset(private_folder, lat=55, lng=-4, title="Private")

@@ -1,12 +1,17 @@
 from datetime import timedelta
 
 import pytest
+from sqlalchemy import select
 
 from fieldroom.core.clock import get_utc_now
+from fieldroom.core.database import open_transaction
 from fieldroom.locations.models import Position
 from fieldroom.locations.tasks import delete_expired_positions
 from tests.support.clients import get_problem
 from tests.support.factories import select_values
+from tests.support.locks import start_blocked_request
+from tests.support.members import remove_member
+from tests.support.rooms import create_stream
 
 
 def build_ping(lat=55.0, age=timedelta()):
@@ -82,3 +87,17 @@ async def test_latitude_out_of_range_is_refused(sharer):
     response = await sharer.post("/locations", json=build_ping(lat=91))
 
     assert get_problem(response) == (422, "validation_failed")
+
+
+@pytest.mark.parametrize("is_streaming", [False, True])
+async def test_ping_during_the_removal_of_its_member_is_refused(admin, sharer, is_streaming):
+    stream_id = (await create_stream(sharer, withLocation=True))["id"] if is_streaming else None
+    body = build_ping() | {"streamId": stream_id}
+    await sharer.post("/locations", json=body)
+
+    async with open_transaction() as db:
+        await db.execute(select(Position).with_for_update())
+        removal = await start_blocked_request(remove_member(admin, sharer))
+        ping = await start_blocked_request(sharer.post("/locations", json=body))
+
+    assert ((await removal).status_code, (await ping).status_code) == (204, 403)
