@@ -16,7 +16,7 @@ class User(Base):
     issuer: Mapped[str]
     subject: Mapped[str]
     display_name: Mapped[str]
-    # Lower case. Null unless the identity provider verified the address.
+    # Lower case. Null if the address is unverified, or another user has since signed in with it.
     verified_email: Mapped[str | None] = mapped_column(index=True)
 
 

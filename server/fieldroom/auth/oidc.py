@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from functools import cache
+from json import JSONDecodeError
 
 from authlib.common.errors import AuthlibBaseError
 from authlib.integrations.starlette_client import OAuth, StarletteOAuth2App
@@ -51,8 +52,8 @@ async def create_authorization_request() -> AuthorizationRequest:
     try:
         # Without `prompt`, the provider's cookie would sign the previous user of a phone back in.
         request = await get_oidc_client().create_authorization_url(callback_url, prompt="login")
-    except HTTPError as error:
-        detail = "The OIDC provider's discovery document is unreachable."
+    except (HTTPError, JSONDecodeError) as error:
+        detail = "The OIDC provider's discovery document is unreachable or not JSON."
         raise UnavailableError("identity_provider_unreachable", detail) from error
     return AuthorizationRequest.model_validate(request)
 
@@ -66,7 +67,7 @@ async def fetch_identity(request: AuthorizationRequest, code: str) -> Identity:
         )
         id_claims = await client.parse_id_token(token, nonce=request.nonce)
         profile = id_claims if "email" in id_claims else await client.userinfo(token=token)
-    except (AuthlibBaseError, JoseError, HTTPError) as error:
+    except (AuthlibBaseError, JoseError, HTTPError, JSONDecodeError) as error:
         raise IdentityError(repr(error)) from error
     if profile["sub"] != id_claims["sub"]:
         raise IdentityError("The userinfo subject differs from the ID token subject.")

@@ -8,6 +8,7 @@ from uuid import UUID
 import structlog
 from authlib.oauth2.rfc7636 import create_s256_code_challenge
 from pydantic import BaseModel
+from sqlalchemy import update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from starlette.datastructures import URL
@@ -79,6 +80,13 @@ async def complete_sign_in(db: AsyncSession, state: str, provider_code: str | No
 
 
 async def upsert_user(db: AsyncSession, identity: oidc.Identity) -> User:
+    if identity.verified_email is not None:
+        # A provider can reassign an address. Its invitations must not bind to the former holder.
+        await db.execute(
+            update(User)
+            .filter_by(verified_email=identity.verified_email)
+            .values(verified_email=None)
+        )
     users = await db.scalars(
         insert(User)
         .values(asdict(identity))

@@ -5,8 +5,10 @@ from authlib.oauth2.rfc7636 import create_s256_code_challenge
 from httpx2 import URL
 
 from fieldroom.auth import router
+from fieldroom.auth.oidc import get_oidc_client
 from fieldroom.core.settings import get_settings
-from tests.support.clients import generate_id, get_problem
+from tests.support.clients import get_problem
+from tests.support.members import post_invitation
 
 VERIFIER = secrets.token_urlsafe(32)
 START_PARAMS = {
@@ -40,9 +42,7 @@ def redeem_code(anonymous):
 @pytest.fixture
 async def list_roles_after_sign_in(admin, anonymous, authorize, redeem_code):
     """Invite ada@example.com as an analyst, and return a function that signs in with claims."""
-    await admin.post(
-        "/invitations", json={"id": generate_id(), "email": "ADA@example.com", "role": "analyst"}
-    )
+    await post_invitation(admin, "ADA@example.com", "analyst")
 
     async def list_roles(claims):
         tokens = (await redeem_code((await authorize(claims))["code"])).json()
@@ -82,6 +82,15 @@ async def test_subject_identifies_the_user_when_the_email_changes(authorize, red
     assert first.json()["userId"] == second.json()["userId"]
 
 
+async def test_invitation_binds_to_the_latest_holder_of_an_address(admin, authorize):
+    await authorize(CLAIMS | {"sub": "former", "name": "Former holder"})
+    await authorize(CLAIMS | {"sub": "latest", "name": "Latest holder"})
+
+    await post_invitation(admin, CLAIMS["email"])
+
+    assert await admin.list_values("/members", "displayName") == ["Admin", "Latest holder"]
+
+
 async def test_code_works_once(authorize, redeem_code):
     code = (await authorize())["code"]
     await redeem_code(code)
@@ -97,6 +106,21 @@ async def test_code_requires_the_matching_verifier(authorize, redeem_code):
 
 async def test_id_token_with_another_nonce_yields_no_code(authorize):
     assert dict(await authorize(nonce="replayed")) == {"error": "sign_in_failed"}
+
+
+async def test_html_token_response_fails_the_sign_in(authorize, identity_provider, monkeypatch):
+    monkeypatch.setattr(identity_provider, "html_paths", ["/token"])
+
+    assert dict(await authorize()) == {"error": "sign_in_failed"}
+
+
+async def test_html_discovery_document_is_an_outage(anonymous, identity_provider, monkeypatch):
+    monkeypatch.setattr(identity_provider, "html_paths", ["/.well-known/openid-configuration"])
+    get_oidc_client.cache_clear()
+
+    response = await anonymous.get("/auth/sso/start", params=START_PARAMS)
+
+    assert get_problem(response) == (503, "identity_provider_unreachable")
 
 
 async def test_unknown_state_is_refused(anonymous):

@@ -16,6 +16,8 @@ class IdentityProvider(ThreadingHTTPServer):
         super().__init__(("127.0.0.1", 0), ProviderRequestHandler)
         self.issuer = f"http://127.0.0.1:{self.server_port}"
         self.keys = KeySet([RSAKey.generate_key(2048)])
+        # These answer with an HTML page, as a proxy in front of a provider can.
+        self.html_paths = []
         self.responses = {
             "/jwks": self.keys.as_dict(private=False),
             "/.well-known/openid-configuration": {
@@ -52,10 +54,12 @@ class IdentityProvider(ThreadingHTTPServer):
 
 class ProviderRequestHandler(BaseHTTPRequestHandler):
     def do_GET(self):
+        is_html = self.path in self.server.html_paths
+        body = "<p>Maintenance</p>" if is_html else json.dumps(self.server.responses[self.path])
         self.send_response(200)
-        self.send_header("Content-Type", "application/json")
+        self.send_header("Content-Type", "text/html" if is_html else "application/json")
         self.end_headers()
-        self.wfile.write(json.dumps(self.server.responses[self.path]).encode())
+        self.wfile.write(body.encode())
 
     def do_POST(self):
         self.rfile.read(int(self.headers["Content-Length"]))
