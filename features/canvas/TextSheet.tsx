@@ -23,9 +23,9 @@ export function TextSheet({
 
   return (
     <Sheet title={t('canvas.addText')} hasUnsavedChanges={!isEmpty} onClose={onClose}>
+      {/* No `value`: the sheet's portal passes it a render late, which undoes each keystroke. */}
       <TextField
         label={t('canvas.tools.text')}
-        value={text}
         maxLength={MAX_TEXT_LENGTH}
         autoFocus
         onChangeText={setText}
