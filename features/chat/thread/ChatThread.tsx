@@ -1,7 +1,6 @@
 import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { Banner, QueryPlaceholder } from '@/components';
 import { spacing } from '@/constants/theme';
@@ -13,6 +12,7 @@ import { useIsForeground } from '@/lib/useIsForeground';
 import { useRegisterActiveChannel } from '../activeChannels';
 import { useChannel } from '../queries';
 import { Composer } from './Composer';
+import { KeyboardAvoidingFrame } from './KeyboardAvoidingFrame';
 import { MessageList, type MessageListHandle } from './MessageList';
 import { useMessages } from './useMessages';
 import { useReadPosition } from './useReadPosition';
@@ -43,7 +43,7 @@ function Conversation({
   }
 
   return (
-    <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
+    <KeyboardAvoidingFrame style={styles.fill}>
       {messages && !!query.error && !query.isPaused && (
         <Banner
           icon="alert-circle-outline"
@@ -66,7 +66,7 @@ function Conversation({
         )}
       </View>
       <Composer channelId={channel.id} isReadOnly={!canPost} onSend={sendMessage} />
-    </KeyboardAvoidingView>
+    </KeyboardAvoidingFrame>
   );
 }
 
