@@ -8,6 +8,8 @@ import type { AssetKind } from '@/lib/api';
 import type { LibraryAsset } from '@/lib/library/types';
 
 const FADE_DURATION_MS = 120;
+/** Android throws when it draws a bitmap of over 100 MiB, at 4 bytes a pixel. */
+const MAX_BITMAP_PIXEL_COUNT = 25_000_000;
 export const KIND_ICONS: Record<AssetKind, IconName> = {
   photo: 'image',
   video: 'videocam',
@@ -19,6 +21,8 @@ interface AssetImageProps {
   asset: LibraryAsset;
   variant?: 'thumbnail' | 'preview';
   contentFit?: ImageContentFit;
+  /** Decodes more pixels than the view has, if the phone can draw them. */
+  isZoomed?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -27,13 +31,16 @@ export function AssetImage({
   asset,
   variant = 'thumbnail',
   contentFit = 'cover',
+  isZoomed = false,
   style,
 }: AssetImageProps): ReactNode {
   const colors = useColors();
   const { device, deviceFiles } = useWorkspace();
-  const { deviceCopy, remote, kind } = asset;
+  const { deviceCopy, remote, kind, width, height } = asset;
   const isDocument = kind === 'document';
+  const fitsInBitmap = !!width && !!height && width * height <= MAX_BITMAP_PIXEL_COUNT;
   const imageProps = {
+    allowDownscaling: !(isZoomed && fitsInBitmap),
     contentFit,
     contentPosition: isDocument && contentFit === 'cover' ? 'top' : 'center',
     transition: FADE_DURATION_MS,

@@ -73,6 +73,7 @@ function FolderViewer({ initialAsset }: { initialAsset: LibraryAsset }): ReactNo
               asset={asset}
               variant="preview"
               contentFit="contain"
+              isZoomed={isZoomed && asset.id === currentId}
               style={StyleSheet.absoluteFill}
             />
           </ZoomableView>
