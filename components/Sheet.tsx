@@ -3,7 +3,6 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
   BottomSheetModal,
-  BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import {
   type ComponentProps,
@@ -14,7 +13,6 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { ThemeProvider, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -22,6 +20,7 @@ import { radius, spacing } from '@/constants/theme';
 
 import { confirmDiscard } from './ConfirmDialog';
 import { IconButton } from './IconButton';
+import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
 import { createThemedStyles } from './theme';
 import { useHardwareBack } from './useHardwareBack';
@@ -43,8 +42,7 @@ export function Sheet({
   const { t } = useTranslation();
   const theme = useTheme();
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  const topInset = useSafeAreaInsets().top + spacing.sm;
   const sheetRef = useRef<BottomSheetModal>(null);
 
   async function requestClose(): Promise<void> {
@@ -61,7 +59,7 @@ export function Sheet({
       accessibilityRole="none"
       accessibilityLabel={null}
       stackBehavior="push"
-      topInset={insets.top + spacing.sm}
+      topInset={topInset}
       enablePanDownToClose={!hasUnsavedChanges}
       backdropComponent={hasUnsavedChanges ? StaticBackdrop : ClosingBackdrop}
       backgroundComponent={SheetBackground}
@@ -70,17 +68,9 @@ export function Sheet({
       // The exit animation also ends in `onDismiss`, by which time another sheet may be open.
       onDismiss={() => sheetRef.current && onClose()}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <SheetScrollView topInset={topInset}>
         <ThemeProvider theme={theme}>
-          <View
-            role="dialog"
-            aria-modal
-            aria-label={title}
-            style={[
-              styles.content,
-              { paddingBottom: Math.max(keyboardHeight, insets.bottom) + spacing.page },
-            ]}
-          >
+          <View role="dialog" aria-modal aria-label={title} style={styles.content}>
             <View style={styles.handle} />
             <View style={styles.header}>
               <Text variant="heading" role="heading" numberOfLines={2}>
@@ -91,7 +81,7 @@ export function Sheet({
             {children}
           </View>
         </ThemeProvider>
-      </BottomSheetScrollView>
+      </SheetScrollView>
     </BottomSheetModal>
   );
 }
