@@ -1,11 +1,13 @@
 import { CameraView } from 'expo-camera';
 import { type ReactNode, useImperativeHandle, useRef } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import type { CameraProps } from '../camera';
 
 const PHOTO_QUALITY = 0.92;
+const SENSOR_ASPECT_RATIO = 3 / 4;
 
-export function NativeCamera({ ref, ...props }: CameraProps): ReactNode {
+export function NativeCamera({ ref, style, ...props }: CameraProps): ReactNode {
   const cameraRef = useRef<CameraView>(null);
 
   useImperativeHandle(
@@ -27,5 +29,21 @@ export function NativeCamera({ ref, ...props }: CameraProps): ReactNode {
     [],
   );
 
-  return <CameraView ref={cameraRef} responsiveOrientationWhenOrientationLocked {...props} />;
+  // iOS crops a photo to its view's shape, so the view overflows its frame in the sensor's shape.
+  const hasSensorShape = Platform.OS === 'ios' && props.mode !== 'video';
+  return (
+    <View style={[styles.frame, style]}>
+      <CameraView
+        ref={cameraRef}
+        responsiveOrientationWhenOrientationLocked
+        style={hasSensorShape ? styles.sensor : StyleSheet.absoluteFill}
+        {...props}
+      />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', overflow: 'hidden' },
+  sensor: { height: '100%', aspectRatio: SENSOR_ASPECT_RATIO },
+});
