@@ -28,6 +28,8 @@ const config: ExpoConfig = {
         'Fieldroom connects to your team’s server when it is on this network.',
       // A backup holds the captures, which are keyed by the server ids in AsyncStorage.
       RCTAsyncStorageExcludeFromBackup: false,
+      // For WebRTC's sound. expo-audio's option would also declare an unused Android service.
+      UIBackgroundModes: ['audio'],
     },
   },
   android: {

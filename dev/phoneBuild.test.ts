@@ -71,7 +71,7 @@ describe('the generated native projects', () => {
     });
   }
 
-  for (const mode of ['location', 'processing']) {
+  for (const mode of ['audio', 'location', 'processing']) {
     it(`enable the iOS ${mode} background mode`, () => {
       assert.match(/UIBackgroundModes.*?<\/array>/s.exec(infoPlist)[0], new RegExp(mode));
     });

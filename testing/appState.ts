@@ -8,4 +8,7 @@ export async function setAppState(state: AppStateStatus) {
   });
 }
 
-beforeEach(() => jest.mocked(AppState.addEventListener).mockClear());
+beforeEach(() => {
+  AppState.currentState = 'active';
+  jest.mocked(AppState.addEventListener).mockClear();
+});

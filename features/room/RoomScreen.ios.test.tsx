@@ -148,6 +148,14 @@ describe('watching', () => {
     expect([countConnections('audio'), countConnections('video')]).toEqual([1, 0]);
   });
 
+  it('keeps only the sound in the background', async () => {
+    await joinRoom(1);
+
+    await setAppState('background');
+
+    expect([countConnections('audio'), countConnections('video')]).toEqual([1, 0]);
+  });
+
   it.each([
     [{ state: 'starting' }, 'Connecting…'],
     [{ isReconnecting: true }, 'Reconnecting…'],

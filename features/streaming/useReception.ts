@@ -43,10 +43,11 @@ export function useReception(
   const [usesFallback, setUsesFallback] = useState(startsWithHls);
   const fallbackMode = isPublishing ? 'audioOnly' : 'hls';
   const mode = usesFallback ? fallbackMode : 'webrtc';
-  const isActive = useIsForeground() && !getInterruption(stream);
+  const hasMedia = !getInterruption(stream);
+  const isActive = useIsForeground() && hasMedia;
 
   const audio = usePeerLink(stream.id, 'whep', {
-    audio: isActive && stream.hasAudio && isAudible && mode !== 'hls',
+    audio: hasMedia && stream.hasAudio && isAudible && mode !== 'hls',
   });
   const video = usePeerLink(stream.id, 'whep', {
     video: isActive && stream.hasVideo && isVisible && mode === 'webrtc',
