@@ -38,10 +38,10 @@ export function dropConnection(): never {
   throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
 }
 
-const serversByOrigin = new Map<string, FakeServer>();
+const serversByHost = new Map<string, FakeServer>();
 
 export function findServer(url: string) {
-  return serversByOrigin.get(new URL(url).host) ?? dropConnection();
+  return serversByHost.get(new URL(url).host) ?? dropConnection();
 }
 
 axios.defaults.adapter = async (config) => {
@@ -79,7 +79,7 @@ export class FakeServer {
   private readonly routes: [RegExp, Handler][] = [];
 
   constructor() {
-    serversByOrigin.set(new URL(this.baseUrl).host, this);
+    serversByHost.set(new URL(this.baseUrl).host, this);
     this.addRoute('GET /.*', () => respondWithPage([]));
     this.addRoute('GET /health', () => respondWithJson({ product: 'Fieldroom', apiVersion: 1 }));
     this.addRoute('GET /orgs', () => respondWithPage([this.organisation]));
@@ -106,8 +106,16 @@ export class FakeServer {
     };
   }
 
+  /** Replaces any `intercept`. */
   setReachable(isReachable: boolean) {
     this.intercept = isReachable ? (_request, forward) => forward() : dropConnection;
+  }
+
+  delayRequests(delayMs: number) {
+    this.intercept = async (_request, forward) => {
+      await new Promise((resolve) => setTimeout(resolve, delayMs));
+      return forward();
+    };
   }
 
   listRequests(method: string, pathSuffix: string) {

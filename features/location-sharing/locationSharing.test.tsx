@@ -1,8 +1,8 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 
 import { WorkspaceContext } from '@/features/workspace';
+import { setAppState } from '@/testing/appState';
 import { respondWithJson } from '@/testing/FakeServer';
 import { deniedPermissions } from '@/testing/permissions';
 import { settleApp } from '@/testing/renderApp';
@@ -16,8 +16,6 @@ let phone: TestPhone;
 let member;
 
 beforeEach(async () => {
-  jest.mocked(AppState.addEventListener).mockClear();
-  AppState.currentState = 'active';
   phone = await TestPhone.start();
   const { userId, organisation } = phone.server;
   member = {
@@ -60,12 +58,6 @@ async function toggleSharing() {
   await settleApp();
 }
 
-function enterBackground() {
-  AppState.currentState = 'background';
-  const { calls } = jest.mocked(AppState.addEventListener).mock;
-  act(() => calls.forEach(([, listener]) => listener('background')));
-}
-
 function listSocketPings() {
   return phone.server.sockets
     .flatMap(({ sentEvents }) => sentEvents)
@@ -86,36 +78,53 @@ it('pings every 10 s once sharing is switched on', async () => {
 it('stops sharing pings in the background', async () => {
   await renderSharing();
 
-  enterBackground();
+  await setAppState('background');
   await emitFixes(20_000);
 
   expect(listSocketPings()).toEqual([]);
 });
 
-it('stops pinging at once when sharing is switched off offline', async () => {
-  await renderSharing();
-  await act(() => phone.setOnline(false));
+describe('sharing that is switched off offline', () => {
+  beforeEach(async () => {
+    await renderSharing();
+    await act(() => phone.setOnline(false));
+    await toggleSharing();
+  });
 
-  await toggleSharing();
-  await emitFixes(10_000);
-  await act(() => phone.setOnline(true));
+  it('stops the pings at once', async () => {
+    await emitFixes(10_000);
 
-  expect(listSocketPings()).toEqual([]);
-  expect(member.shareLocation).toBe(false);
+    expect(listSocketPings()).toEqual([]);
+  });
+
+  it('is switched off on the server once the phone is online', async () => {
+    await act(() => phone.setOnline(true));
+
+    expect(member.shareLocation).toBe(false);
+  });
 });
 
-it('sends only the stream’s pings, over HTTP, and continues in the background', async () => {
+it('sends no sharing pings during a stream', async () => {
   await renderSharing('stream-1');
 
   await emitFixes(10_000);
-  enterBackground();
-  await emitFixes(10_000);
 
-  expect(phone.server.listRequests('POST', '/locations')).toMatchObject(
-    Array(2).fill({ body: { streamId: 'stream-1' } }),
-  );
   expect(listSocketPings()).toEqual([]);
 });
+
+it.each(['active', 'background'])(
+  'sends a stream’s pings over HTTP in the %s app state',
+  async (state) => {
+    await renderSharing('stream-1');
+
+    await setAppState(state);
+    await emitFixes(20_000);
+
+    expect(phone.server.listRequests('POST', '/locations')).toMatchObject(
+      Array(2).fill({ body: { streamId: 'stream-1' } }),
+    );
+  },
+);
 
 it('disables the switch with a hint when the permission is denied', async () => {
   deniedPermissions.add('location');

@@ -43,10 +43,17 @@ it('shows a local asset', async () => {
   expect(screen.getByRole('button', { name: 'Gate' })).toBeOnTheScreen();
 });
 
-it('marks a streaming member as live and offers Watch in the profile', async () => {
+it('marks a streaming member as live', async () => {
+  addSharingMember(randomUUID());
+
+  await openMap();
+
+  expect(screen.getByText('LIVE')).toBeOnTheScreen();
+});
+
+it('opens a streaming member’s profile, with Watch, from the marker', async () => {
   addSharingMember(randomUUID());
   await openMap();
-  expect(screen.getByText('LIVE')).toBeOnTheScreen();
 
   await pressButton(/^Anika Nair on the map/);
 

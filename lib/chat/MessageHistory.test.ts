@@ -35,10 +35,7 @@ it('shows every message once and in order when a live one precedes the catch-up 
   channel.storeMessages(3);
   const history = await openHistory();
   channel.storeMessages(2 * MAX_PAGE_SIZE + 50);
-  phone.server.intercept = async (_request, forward) => {
-    await new Promise((resolve) => setTimeout(resolve, 2000));
-    return forward();
-  };
+  phone.server.delayRequests(2000);
   await reconnectSocket();
 
   channel.publishMessage();
@@ -127,6 +124,7 @@ it('drops the cached messages of a channel that the member lost', async () => {
   phone.server.addRoute('GET /channels/.*', () => respondWithError(404, 'channel_not_found'));
 
   await history.catchUp();
+  await phone.setOnline(false);
 
   expect(getMessages(await openHistory())).toBeNull();
 });

@@ -124,5 +124,6 @@ it('does not upload an asset that was deleted while it was queued', async () => 
 
   await phone.setOnline(true);
 
+  expect(phone.server.listRequests('POST', '/upload')).toEqual([]);
   expect(phone.server.assets.size).toBe(0);
 });

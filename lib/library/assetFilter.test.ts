@@ -7,13 +7,6 @@ const attributes = [
 
 const assets = [
   {
-    title: 'Pier',
-    kind: 'photo',
-    lat: 1,
-    capturedAt: new Date(2027, 0, 9, 23, 59).toISOString(),
-    tags: { priority: 'High', depth: '9' },
-  },
-  {
     title: 'Mast',
     kind: 'video',
     lat: null,
@@ -26,6 +19,13 @@ const assets = [
     lat: null,
     capturedAt: new Date(2027, 0, 8).toISOString(),
     tags: {},
+  },
+  {
+    title: 'Pier',
+    kind: 'photo',
+    lat: 1,
+    capturedAt: new Date(2027, 0, 9, 23, 59).toISOString(),
+    tags: { priority: 'High', depth: '9' },
   },
 ];
 

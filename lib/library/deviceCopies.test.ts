@@ -24,7 +24,9 @@ describe('freeUpSpace', () => {
   it('keeps a copy that is kept offline', async () => {
     await setKeptOffline(phone.workspace, phone.getAsset(assetId), true);
 
-    expect(await freeUpSpace(phone.workspace)).toMatchObject({ freedBytes: 0 });
+    await freeUpSpace(phone.workspace);
+
+    expect(String(phone.readOriginal(assetId))).toBe('original');
   });
 
   it('deletes nothing while the server is unreachable', async () => {

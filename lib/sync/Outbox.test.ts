@@ -130,14 +130,23 @@ it('holds a capture back when making its folder private was rejected', async () 
   expect(phone.server.assets.size).toBe(0);
 });
 
-it('uploads only on Wi-Fi when that is preferred', async () => {
-  phone.workspace.preferences.setState({ isWifiOnly: true });
-  phone.device.network.setCellular(true);
-  const assetId = await phone.addPhoto();
-  expect(getUploadState(assetId)).toBe('pending');
+describe('an upload that is limited to Wi-Fi', () => {
+  let assetId: string;
 
-  phone.device.network.setCellular(false);
-  await advanceTime();
+  beforeEach(async () => {
+    phone.workspace.preferences.setState({ isWifiOnly: true });
+    phone.device.network.setCellular(true);
+    assetId = await phone.addPhoto();
+  });
 
-  expect(getUploadState(assetId)).toBe('done');
+  it('waits on a cellular network', () => {
+    expect(getUploadState(assetId)).toBe('pending');
+  });
+
+  it('completes once the phone is on Wi-Fi', async () => {
+    phone.device.network.setCellular(false);
+    await advanceTime();
+
+    expect(getUploadState(assetId)).toBe('done');
+  });
 });

@@ -90,8 +90,7 @@ describe('a switch to another server', () => {
   });
 
   it("drops the first server's late response", async () => {
-    phone.server.intercept = (_request, forward) =>
-      new Promise((resolve) => setTimeout(() => resolve(forward()), 1000));
+    phone.server.delayRequests(1000);
     void fetchFolders();
 
     await phone.signIn(new FakeLibraryServer());

@@ -25,7 +25,7 @@ async function renderBrush() {
   return { result, handlers: result.current.handlers, renderSpy: useBrush.mockClear() };
 }
 
-it('renders nothing while a stroke is in progress', async () => {
+it('causes no React render while a stroke is in progress', async () => {
   const { result, handlers, renderSpy } = await renderBrush();
 
   await runGestureEvents(() => {

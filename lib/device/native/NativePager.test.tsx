@@ -4,22 +4,35 @@ import PagerView from 'react-native-pager-view';
 
 import { NativePager } from './NativePager';
 
-it('moves to a selected page, but not to one that a swipe already shows', () => {
-  const setPage = jest.fn();
-  const buildPager = (pageIndex) => (
+function buildPager(pageIndex: number) {
+  return (
     <NativePager pageIndex={pageIndex} isSwipeEnabled onPageChange={() => {}}>
-      {[0, 1, 2].map((key) => (
-        <View key={key} />
-      ))}
+      <View />
+      <View />
     </NativePager>
   );
+}
+
+function renderPager() {
   render(buildPager(0));
   const pager = screen.UNSAFE_getByType(PagerView);
-  pager.instance.setPageWithoutAnimation = setPage;
+  const setPage = jest.spyOn(pager.instance, 'setPageWithoutAnimation').mockImplementation();
+  return { pager, setPage };
+}
+
+it('moves to a selected page', () => {
+  const { setPage } = renderPager();
+
+  screen.rerender(buildPager(1));
+
+  expect(setPage.mock.calls).toEqual([[1]]);
+});
+
+it('does not move to a page that a swipe already shows', () => {
+  const { pager, setPage } = renderPager();
 
   pager.props.onPageSelected({ nativeEvent: { position: 1 } });
   screen.rerender(buildPager(1));
-  screen.rerender(buildPager(2));
 
-  expect(setPage.mock.calls).toEqual([[2]]);
+  expect(setPage).not.toHaveBeenCalled();
 });

@@ -14,7 +14,7 @@ it.each([
   [{ type: 'CELLULAR', isInternetReachable: true }, []],
   [{ type: 'CELLULAR', isInternetReachable: false }, [{ isCellular: true }]],
   [{ type: 'WIFI', isInternetReachable: true }, [{ isCellular: false }]],
-])('follows a working cellular network with %j by reporting %j', async (state, expected) => {
+])('reports a change from a working cellular network to %j as %j', async (state, expected) => {
   const reports = [];
   watchNetworkState((report) => reports.push(report));
   await advanceTime();
