@@ -52,16 +52,26 @@ def build_rendition_arguments(renditions: list[LiveRendition], audio_source: str
     return [*arguments, "-var_stream_map", " ".join(variants)]
 
 
+def build_input_script(rtsp_url: str) -> bytes:
+    """Name the input in an ffconcat script, since a command line would expose its password."""
+    url = rtsp_url.replace("'", "%27")
+    return f"file '{url}'\noption rtsp_transport tcp\noption fpsprobesize 0\n".encode()
+
+
 def build_live_hls_command(
-    rtsp_url: str, output_directory: Path, *, has_audio: bool, has_video: bool
+    output_directory: Path, *, has_audio: bool, has_video: bool
 ) -> list[str]:
-    """A restarted command continues the playlists in `output_directory` after a discontinuity."""
+    """Return a command that reads the result of `build_input_script` from stdin.
+
+    A restarted command continues the playlists in `output_directory` after a discontinuity.
+    """
     renditions = LIVE_RENDITIONS if has_video else []
     flags = "append_list+delete_segments+independent_segments+omit_endlist+temp_file"
     return [
         *["ffmpeg", "-v", "fatal", "-nostdin", "-progress", "pipe:1"],
         # Frame threads and frame rate probing would each delay the output.
-        *["-threads", "1", "-fpsprobesize", "0", "-rtsp_transport", "tcp", "-i", rtsp_url],
+        *["-threads", "1", "-fpsprobesize", "0"],
+        *["-f", "concat", "-safe", "0", "-protocol_whitelist", "pipe,tcp", "-i", "pipe:0"],
         *([] if has_audio else ["-f", "lavfi", "-i", "anullsrc", "-shortest"]),
         *build_rendition_arguments(renditions, audio_source="0:a:0" if has_audio else "1"),
         *["-c:v", "libx264", "-preset", "ultrafast", "-tune", "zerolatency", "-threads", "1"],

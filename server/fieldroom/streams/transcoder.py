@@ -13,7 +13,7 @@ from redis.asyncio.lock import Lock
 from fieldroom.core.database import open_transaction
 from fieldroom.core.redis import build_redis_key, get_redis
 from fieldroom.core.settings import get_settings
-from fieldroom.media.live_hls import build_live_hls_command
+from fieldroom.media.live_hls import build_input_script, build_live_hls_command
 from fieldroom.streams.hls_viewers import list_hls_viewers
 from fieldroom.streams.mediamtx import build_rtsp_url
 from fieldroom.streams.models import Stream
@@ -51,11 +51,11 @@ async def transcode_while_watched(stream_id: UUID) -> None:
         return
     directory = locate_hls_directory(stream_id)
     directory.mkdir(parents=True, exist_ok=True)
-    rtsp_url = build_rtsp_url(stream.media_path)
+    input_script = build_input_script(build_rtsp_url(stream.media_path))
     command = build_live_hls_command(
-        rtsp_url, directory, has_audio=stream.has_audio, has_video=stream.has_video
+        directory, has_audio=stream.has_audio, has_video=stream.has_video
     )
-    supervisor = asyncio.create_task(supervise_ffmpeg(stream_id, command))
+    supervisor = asyncio.create_task(supervise_ffmpeg(stream_id, command, input_script))
     try:
         while not supervisor.done() and await find_watched_stream(stream_id):
             await lease.reacquire()
@@ -68,18 +68,22 @@ async def transcode_while_watched(stream_id: UUID) -> None:
     await lease.release()
 
 
-async def supervise_ffmpeg(stream_id: UUID, command: list[str]) -> None:
+async def supervise_ffmpeg(stream_id: UUID, command: list[str], input_script: bytes) -> None:
     """Restart `command` when it lags or exits, which it does whenever the publisher reconnects."""
     while True:
         process = await asyncio.create_subprocess_exec(
-            # ffmpeg's messages quote the input URL, which holds the MediaMTX password.
             *command,
+            stdin=asyncio.subprocess.PIPE,
             stdout=asyncio.subprocess.PIPE,
+            # ffmpeg's messages quote the input URL, which holds the MediaMTX password.
             stderr=asyncio.subprocess.DEVNULL,
         )
+        assert process.stdin is not None
+        assert process.stdout is not None
         try:
-            if process.stdout:
-                await follow_progress(process.stdout)
+            process.stdin.write(input_script)
+            process.stdin.close()
+            await follow_progress(process.stdout)
         finally:
             with suppress(ProcessLookupError):
                 process.kill()

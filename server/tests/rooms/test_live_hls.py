@@ -1,11 +1,13 @@
 import asyncio
 import json
 import subprocess
+from unittest.mock import Mock
 from urllib.parse import urljoin
 from uuid import uuid4
 
 import pytest
 
+from fieldroom.streams.mediamtx import get_password
 from fieldroom.streams.tasks import delete_abandoned_segments
 from fieldroom.streams.transcoder import create_transcoder_lease, locate_hls_directory
 from tests.support.mediamtx import publish_media, wait_until
@@ -71,6 +73,25 @@ async def test_playlist_continues_after_the_publisher_reconnects(field, anonymou
     segment_names = [line for line in playlist.splitlines() if line.endswith(".ts")]
     assert len(set(segment_names)) == len(segment_names)
     assert "#EXT-X-ENDLIST" not in playlist
+
+
+@pytest.mark.usefixtures("media_server")
+async def test_password_is_not_on_the_command_line(field, anonymous, job_queue, monkeypatch):
+    start_process = Mock(wraps=asyncio.create_subprocess_exec)
+    monkeypatch.setattr(asyncio, "create_subprocess_exec", start_process)
+    stream = await create_stream(field)
+    await list_playlist_urls(anonymous, stream["playbackUrl"])
+    transcoder = asyncio.create_task(job_queue.run_jobs())
+
+    async def find_command():
+        return start_process.called and " ".join(start_process.call_args.args)
+
+    command = await wait_until(find_command)
+    await field.post(f"/streams/{stream['id']}/stop")
+    await transcoder
+
+    assert command.startswith("ffmpeg")
+    assert get_password() not in command
 
 
 async def test_only_segments_without_a_transcoder_are_deleted():
