@@ -3,6 +3,7 @@ import type { Page, WebSocketRoute } from '@playwright/test';
 import { addChannel, postMessage } from '@/dev/chatApi';
 
 import {
+  chooseMenuItem,
   confirmDialog,
   createUniqueName,
   disconnectServer,
@@ -59,7 +60,7 @@ test('a message and its deletion reach another member', async ({ openApp, group 
   await sendMessage(sender, 'Wrong channel');
   await expect(findText(reader, 'Wrong channel')).toBeVisible();
   await longPress(findText(sender, 'Wrong channel'));
-  await pressButton(sender, 'Delete');
+  await chooseMenuItem(sender, 'Delete');
   await confirmDialog(sender, 'Delete');
 
   await expect(findText(reader, 'Message deleted')).toBeVisible();

@@ -2,6 +2,7 @@ import { readIllustration } from '@/dev/demo-data/media';
 import { addFolder } from '@/dev/libraryApi';
 
 import {
+  chooseMenuItem,
   confirmDialog,
   createUniqueName,
   disconnectServer,
@@ -14,8 +15,7 @@ import {
 } from './support/actions';
 import { expect, test } from './support/fixtures';
 
-async function createFolder(page, name) {
-  await pressButton(page, 'New folder');
+async function submitFolderForm(page, name) {
   await page.getByRole('textbox', { name: 'Name' }).fill(name);
   await pressButton(page, 'Create folder');
 }
@@ -25,7 +25,8 @@ test('a new folder appears for a colleague', async ({ openApp, bin }) => {
   const field = await openApp('field', bin.path);
 
   await pressButton(field, 'More');
-  await createFolder(field, 'Gearbox');
+  await chooseMenuItem(field, 'New folder');
+  await submitFolderForm(field, 'Gearbox');
 
   await expect(findButton(analyst, /^Gearbox/)).toBeVisible();
 });
@@ -43,7 +44,7 @@ test('acceptance 3: New folder at depth 5 is blocked with the depth limit', asyn
   const page = await openApp('field', `/folders/${parentId}`);
 
   await pressButton(page, 'More');
-  await pressButton(page, 'New folder');
+  await chooseMenuItem(page, 'New folder');
 
   await expect(findText(page, 'Folders can be nested at most 6 levels deep.')).toBeVisible();
 });
@@ -55,7 +56,7 @@ test('a colleague loses a folder that becomes private', async ({ openApp, bin })
   const field = await openApp('field', bin.path);
 
   await pressButton(field, 'More');
-  await pressButton(field, 'Make private');
+  await chooseMenuItem(field, 'Make private');
   await confirmDialog(field, 'Make private');
 
   await expect(findText(analyst, 'no longer shared with you')).toBeVisible();
@@ -93,7 +94,7 @@ test('a rename made offline shows at once and is sent later', async ({ openApp, 
   await pressButton(page, 'More');
   const reconnectServer = await disconnectServer(page, apiUrl);
 
-  await pressButton(page, 'Rename');
+  await chooseMenuItem(page, 'Rename');
   await page.getByRole('textbox', { name: 'Name' }).fill('Blocked culvert');
   await pressButton(page, 'Save');
   await expect(page.getByRole('heading', { name: 'Blocked culvert' })).toBeVisible();
@@ -106,14 +107,15 @@ test('a local folder moves to the server with its asset', async ({ openApp }) =>
   const name = createUniqueName('Drafts');
   const field = await openApp('field');
   await field.getByRole('tab', { name: 'Local' }).click();
-  await createFolder(field, name);
+  await pressButton(field, 'New folder');
+  await submitFolderForm(field, name);
   await pressButton(field, new RegExp(`^${name}`));
   await importFiles(field, [await readIllustration('forest-1')]);
 
   await pressButton(field, 'More');
-  await pressButton(field, 'Move to server');
+  await chooseMenuItem(field, 'Move to server');
   await pressButton(field, /^Top level/);
-  await pressButton(field, 'Everyone in your organisation');
+  await chooseMenuItem(field, 'Everyone in your organisation');
 
   const analyst = await openApp('analyst', '/folders');
   await expect(findButton(analyst, new RegExp(`^${name}`))).toContainText('1 item');
@@ -126,14 +128,14 @@ test('an asset that is kept offline can be saved without the server', async ({
 }) => {
   const page = await openApp('analyst', `/asset/${await bin.addAsset('Culvert')}`);
   await pressButton(page, 'More');
-  await pressButton(page, 'Keep offline');
+  await chooseMenuItem(page, 'Keep offline');
   await expect(findText(page, 'Available offline')).toBeVisible();
   await disconnectServer(page, apiUrl);
   await page.reload();
 
   await pressButton(page, 'More');
   const download = page.waitForEvent('download');
-  await pressButton(page, 'Save to gallery');
+  await chooseMenuItem(page, 'Save to gallery');
 
   expect((await download).suggestedFilename()).toBe('forest-2.jpg');
 });

@@ -2,7 +2,7 @@ import { sharePosition } from '@/dev/chatApi';
 import { SITES } from '@/dev/demo-data/libraryContent';
 import { listAttributes, setTag, updateAsset, updateMe } from '@/lib/api/generated';
 
-import { findButton, findText, findTile, pressButton } from './support/actions';
+import { chooseMenuItem, findButton, findText, findTile, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 /** Far from the demo assets, and 200 m west of the antimeridian. */
@@ -117,6 +117,6 @@ test('the owner places a pin by dragging the map and removes it', async ({ openA
     .poll(bin.listAssets)
     .toMatchObject([{ lng: expect.closeTo(-4.284, 2), locationSource: 'manual' }]);
   await pressButton(page, 'Change pin');
-  await pressButton(page, 'Remove pin');
+  await chooseMenuItem(page, 'Remove pin');
   await expect.poll(bin.listAssets).toMatchObject([{ lat: null }]);
 });

@@ -3,6 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { listRecordings, listStreams } from '@/lib/api/generated';
 
 import {
+  chooseMenuItem,
   confirmDialog,
   createUniqueName,
   disconnectServer,
@@ -80,7 +81,7 @@ test('a viewer sees two publishers over WHEP and HLS, shares a canvas and record
     await expect(findText(first, /^REC/)).toBeVisible();
     for (const name of ['Freya Murray', 'Tomás Okafor']) {
       await pressButton(viewer, `Options for ${name}`);
-      await pressButton(viewer, 'Adapt to a slow connection');
+      await chooseMenuItem(viewer, 'Adapt to a slow connection');
       await expect(findButton(viewer, name)).toContainText('Delayed');
     }
     await expect
@@ -98,7 +99,7 @@ test('a viewer sees two publishers over WHEP and HLS, shares a canvas and record
 
   await test.step('ending stops the streams', async () => {
     await pressButton(viewer, 'Leave');
-    await pressButton(viewer, 'End for everyone');
+    await chooseMenuItem(viewer, 'End for everyone');
     await confirmDialog(viewer, 'End session');
     await expect(findText(second, 'Your stream has ended.')).toBeVisible();
   });

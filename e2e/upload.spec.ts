@@ -4,6 +4,7 @@ import { generatePanningVideo } from '@/dev/demo-data/media';
 
 import {
   addServer,
+  chooseMenuItem,
   disconnectServer,
   findButton,
   findText,
@@ -36,7 +37,7 @@ test('a colleague sees an imported photo without a refresh and downloads the sam
   await tile.click();
   await pressButton(analyst, 'More');
   const download = analyst.waitForEvent('download');
-  await pressButton(analyst, 'Share or save file');
+  await chooseMenuItem(analyst, 'Share or save file');
   expect((await buffer(await (await download).createReadStream())).equals(photo.buffer)).toBe(true);
 });
 

@@ -1,6 +1,7 @@
 import { readIllustration } from '@/dev/demo-data/media';
 
 import {
+  chooseMenuItem,
   disconnectServer,
   findButton,
   findText,
@@ -26,7 +27,7 @@ test('library, folder and asset', async ({ openApp }) => {
 
   await pressButton(page, 'More');
   await captureScreen(page, 'folder-menu');
-  await pressButton(page, 'New folder');
+  await chooseMenuItem(page, 'New folder');
   await captureScreen(page, 'new-folder');
   await pressButton(page, 'Close');
 

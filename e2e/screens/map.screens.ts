@@ -4,7 +4,7 @@ import { sharePosition } from '@/dev/chatApi';
 import { DEMO_POSITIONS } from '@/dev/demo-data/chat';
 import { createPing, createStream, stopStream } from '@/lib/api/generated';
 
-import { findButton, findText, findTile, pressButton } from '../support/actions';
+import { chooseMenuItem, findButton, findText, findTile, pressButton } from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
 
@@ -34,7 +34,7 @@ test('pin of an asset', async ({ openApp }) => {
   await captureScreen(page, 'map-asset-location');
 
   await pressButton(page, 'Change pin');
-  await pressButton(page, 'Move pin');
+  await chooseMenuItem(page, 'Move pin');
   await expect(findButton(page, 'Save location')).toBeVisible();
   await captureScreen(page, 'map-location-picker');
 });

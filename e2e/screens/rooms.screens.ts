@@ -1,4 +1,4 @@
-import { findButton, findText, pressButton } from '../support/actions';
+import { chooseMenuItem, findButton, findText, pressButton } from '../support/actions';
 import { expect } from '../support/fixtures';
 import {
   countInkPixels,
@@ -101,7 +101,7 @@ test('recording', async ({ openApp, session }) => {
   await captureScreen(page, 'room-recording');
 
   await pressButton(page, 'Leave');
-  await pressButton(page, 'End for everyone');
+  await chooseMenuItem(page, 'End for everyone');
   await pressButton(page, 'End session');
   await expect(findButton(page, /^Sam Hartley: .* 0:\d\d/)).toBeVisible(STREAMING_TIMEOUT);
   await captureScreen(page, 'session-recordings');

@@ -24,8 +24,16 @@ export function findTile(page: Page, title: string) {
 }
 
 export async function pressButton(scope: Page | Locator, name: string | RegExp) {
-  // The last match is the one in the topmost sheet, menu or dialog.
+  // The last match is the one in the topmost sheet or dialog.
   await findButton(scope, name).last().click();
+}
+
+/** An action menu ignores presses until its opening animation has ended. */
+export async function chooseMenuItem(page: Page, label: string) {
+  const openMenu = page
+    .locator('[style*="opacity: 1; transform: translateY(0px)"]')
+    .filter({ has: findButton(page, 'Cancel') });
+  await findButton(openMenu, label).click();
 }
 
 export async function longPress(target: Locator) {
@@ -52,7 +60,7 @@ export async function signIn(page: Page, login: Login) {
 export async function pickFiles(page: Page, files: MediaFile[], source = 'Photos and videos') {
   const chooser = page.waitForEvent('filechooser');
   await pressButton(page, 'Import');
-  await pressButton(page, source);
+  await chooseMenuItem(page, source);
   await (await chooser).setFiles(files);
 }
 
