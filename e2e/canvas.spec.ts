@@ -45,20 +45,22 @@ test('others see a stroke while it is drawn, then its erasure and the undo', asy
   await expect.poll(() => countInkPixels(viewer)).toBeGreaterThan(100);
 });
 
-test('text added during an outage arrives afterwards and can be saved to the library', async ({
-  bin,
-  author,
-  viewer,
-}) => {
+test('text added during an outage arrives afterwards', async ({ author, viewer }) => {
   await author.route('**/canvas/elements', (route) => route.abort(), { times: 1 });
 
   await author.getByRole('radio', { name: 'Text' }).click();
   await author.mouse.click(100, 300);
   await author.getByRole('textbox', { name: 'Text' }).fill('Crack <b>here</b>');
   await pressButton(author, 'Add');
+
   await expect.poll(() => countInkPixels(viewer)).toBeGreaterThan(50);
-  await pressButton(viewer, 'Save to library');
-  await pressButton(viewer, new RegExp(`^${bin.name}`));
+});
+
+test('a drawing is saved to the library as a photo', async ({ bin, author }) => {
+  await drawStroke(author, [100, 300], [300, 400]);
+
+  await pressButton(author, 'Save to library');
+  await pressButton(author, new RegExp(`^${bin.name}`));
 
   await expect.poll(bin.listAssets).toMatchObject([{ kind: 'photo', hasPreview: true }]);
 });

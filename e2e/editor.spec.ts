@@ -149,9 +149,8 @@ test('a zoomed stroke drawn offline lands on its subject and uploads later', asy
   expect(centers).toEqual([expect.closeTo(0.43, 1)]);
 });
 
-test('a slider drag is one undo step, and leaving with an edit asks', async ({ openApp, bin }) => {
-  const page = await openApp('field', `/asset/${await bin.addAsset('Wall')}`);
-  await findButton(page, 'Edit').first().click();
+test('a slider drag is one undo step', async ({ openApp, bin }) => {
+  const page = await openApp('field', `/asset/${await bin.addAsset('Wall')}/edit`);
   await page.getByRole('radio', { name: 'Adjust' }).click();
 
   await dragAcross(page.getByRole('slider', { name: 'Brightness' }), [
@@ -162,8 +161,16 @@ test('a slider drag is one undo step, and leaving with an edit asks', async ({ o
   await pressButton(page, 'Undo');
 
   await expect(findButton(page, 'Undo')).toBeDisabled();
-  await pressButton(page, 'Redo');
+});
+
+test('leaving with an edit asks first', async ({ openApp, bin }) => {
+  const page = await openApp('field', `/asset/${await bin.addAsset('Wall')}`);
+  await findButton(page, 'Edit').first().click();
+  await drawVerticalStroke(page, 0.5);
+  await expect(findButton(page, 'Undo')).toBeEnabled();
+
   await pressButton(page, 'Close');
   await confirmDialog(page, 'Discard');
+
   await expect(findCanvas(page)).toBeHidden();
 });

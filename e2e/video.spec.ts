@@ -140,7 +140,7 @@ for (const [source, codec] of [
   });
 }
 
-test('an invalid range is explained, and a handle corrects it', async ({ openApp, bin }) => {
+test('an empty range is refused with the reason', async ({ openApp, bin }) => {
   const assetId = await bin.addAsset('Numbers', await generateNumberedVideo());
   const page = await openApp('analyst', `/asset/${assetId}/clip`);
 
@@ -148,10 +148,18 @@ test('an invalid range is explained, and a handle corrects it', async ({ openApp
 
   await expect(findText(page, 'The out point must be later than the in point.')).toBeVisible();
   await expect(findButton(page, 'Save clip')).toBeDisabled();
+});
+
+test('dragging the in handle changes the range that plays', async ({ openApp, bin }) => {
+  const assetId = await bin.addAsset('Numbers', await generateNumberedVideo());
+  const page = await openApp('analyst', `/asset/${assetId}/clip`);
+  await markRange(page, 60, 60);
+
   await dragAcross(findTrack(page), [
     [55 / FRAME_COUNT, 0.5],
     [40.5 / FRAME_COUNT, 0.5],
   ]);
+
   await expect(findText(page, '0.500 s · 15 frames')).toBeVisible();
   await pressButton(page, 'Play');
   expect(await waitForLoop(page)).toBeCloseTo(1.5);
