@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { impactAsync } from 'expo-haptics';
-import { type ReactNode, useState } from 'react';
+import { type ComponentProps, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { goBack, showErrorToast, ToolButton, useActionMenu } from '@/components';
-import { spacing } from '@/constants/theme';
+import { MIN_TOUCH_SIZE, spacing } from '@/constants/theme';
 import { SharedAssetPicker } from '@/features/asset-sharing';
 import { shareIntoSession } from '@/features/sessions';
 import { type Publisher, requestMicrophone, toggleMicrophone } from '@/features/streaming';
@@ -14,8 +14,23 @@ import { type SessionRead, startRecording, stopRecording } from '@/lib/api';
 
 import { requestSessionClosure } from './sessionCommands';
 
+/** Below this window width, a host's six buttons do not fit at their default size. */
+const MIN_WIDTH_FOR_DEFAULT_SIZE = 360;
+
 interface SessionProps {
   session: SessionRead;
+}
+
+interface RoomActionsProps extends SessionProps {
+  publisher: Publisher;
+  isSoundOn: boolean;
+  onToggleSound(): void;
+  onShowCamera(): void;
+}
+
+function ActionButton(props: ComponentProps<typeof ToolButton>): ReactNode {
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_DEFAULT_SIZE;
+  return <ToolButton size={isNarrow ? MIN_TOUCH_SIZE : undefined} {...props} />;
 }
 
 /** Starts a stream with sound only, and then mutes or unmutes whichever stream is running. */
@@ -37,7 +52,7 @@ function MicrophoneButton({
   }
 
   return (
-    <ToolButton
+    <ActionButton
       icon={isOn ? 'mic' : 'mic-off'}
       tone={isOn ? 'inverse' : 'neutral'}
       label={isOn ? t('streaming.mute') : offLabel}
@@ -53,7 +68,12 @@ function ShareButton({ session }: SessionProps): ReactNode {
   const [isPicking, setIsPicking] = useState(false);
   return (
     <>
-      <ToolButton icon="images" label={t('room.shareAsset')} onPress={() => setIsPicking(true)} />
+      <ActionButton
+        icon="images"
+        label={t('room.share')}
+        aria-label={t('room.shareAsset')}
+        onPress={() => setIsPicking(true)}
+      />
       {isPicking && (
         <SharedAssetPicker
           title={t('room.shareAsset')}
@@ -78,7 +98,7 @@ function RecordButton({ session }: SessionProps): ReactNode {
     onError: showErrorToast,
   });
   return (
-    <ToolButton
+    <ActionButton
       icon={session.recording ? 'stop' : 'radio-button-on'}
       label={t(session.recording ? 'room.stopRecording' : 'room.record')}
       disabled={session.state !== 'live' || isPending}
@@ -106,7 +126,7 @@ function LeaveButton({ session }: SessionProps): ReactNode {
   }
 
   return (
-    <ToolButton
+    <ActionButton
       icon="exit-outline"
       tone="danger"
       label={t('room.leave')}
@@ -118,23 +138,34 @@ function LeaveButton({ session }: SessionProps): ReactNode {
 export function RoomActions({
   session,
   publisher,
+  isSoundOn,
+  onToggleSound,
   onShowCamera,
-}: SessionProps & { publisher: Publisher; onShowCamera(): void }): ReactNode {
+}: RoomActionsProps): ReactNode {
   const { t } = useTranslation();
   const canHost = useHasPermission('sessions.host');
   const isLive = session.state === 'live';
   const isOnCamera = publisher.stream?.hasVideo;
   return (
     <View style={styles.actions}>
-      <MicrophoneButton publisher={publisher} disabled={!isLive} />
+      <ActionButton
+        role="switch"
+        aria-checked={isSoundOn}
+        icon={isSoundOn ? 'volume-high' : 'volume-mute'}
+        tone={isSoundOn ? 'neutral' : 'inverse'}
+        label={t('room.sound')}
+        onPress={onToggleSound}
+      />
       <ShareButton session={session} />
-      <ToolButton
+      <ActionButton
         icon={isOnCamera ? 'videocam' : 'radio-outline'}
         tone="live"
         label={t(isOnCamera ? 'room.myStream' : 'streaming.goLive')}
         disabled={!isLive}
+        style={styles.cameraButton}
         onPress={onShowCamera}
       />
+      <MicrophoneButton publisher={publisher} disabled={!isLive} />
       {canHost && <RecordButton session={session} />}
       <LeaveButton session={session} />
     </View>
@@ -143,4 +174,6 @@ export function RoomActions({
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', paddingHorizontal: spacing.xs, paddingVertical: spacing.md },
+  // Keeps the row's longest label, `room.myStream`, on one line.
+  cameraButton: { minWidth: 58 },
 });

@@ -25,9 +25,10 @@ interface RoomPagesProps {
   publisher: Publisher;
   /** False while another screen covers the room. */
   isShown: boolean;
+  isSoundOn: boolean;
 }
 
-export function RoomPages({ session, publisher, isShown }: RoomPagesProps): ReactNode {
+export function RoomPages({ session, publisher, isShown, isSoundOn }: RoomPagesProps): ReactNode {
   const { t } = useTranslation();
   const { Pager } = useDevice();
   const [page, setPage] = useState<Page>('video');
@@ -53,7 +54,12 @@ export function RoomPages({ session, publisher, isShown }: RoomPagesProps): Reac
     video: hasEnded ? (
       <RecordingsPage sessionId={session.id} />
     ) : (
-      <VideoPage session={session} publisher={publisher} isShown={isShown && page === 'video'}>
+      <VideoPage
+        session={session}
+        publisher={publisher}
+        isShown={isShown && page === 'video'}
+        isSoundOn={isSoundOn}
+      >
         {latestItem && <SharedItemRow item={latestItem} onOpenOnCanvas={openOnCanvas} />}
       </VideoPage>
     ),

@@ -205,3 +205,49 @@ describe('watching', () => {
     expect(useVideoPlayer).not.toHaveBeenCalled();
   });
 });
+
+describe('the Sound switch', () => {
+  async function toggleSound() {
+    fireEvent.press(screen.getByRole('switch', { name: /Sound/ }));
+    await settleApp();
+  }
+
+  it('closes the audio connections and keeps the video', async () => {
+    await joinRoom(2);
+
+    await toggleSound();
+
+    expect([countConnections('audio'), countConnections('video')]).toEqual([0, 2]);
+  });
+
+  it('reopens the audio connections when turned on again', async () => {
+    await joinRoom(2);
+    await toggleSound();
+
+    await toggleSound();
+
+    expect(countConnections('audio')).toBe(2);
+  });
+
+  it('mutes a running HLS player', async () => {
+    phone.device.webRtc.conditions.isBlocked = true;
+    await joinRoom(1);
+    await settleApp(20_000);
+    const player = jest.mocked(useVideoPlayer).mock.results.at(-1).value;
+    const wasMuted = player.muted;
+
+    await toggleSound();
+
+    expect([wasMuted, player.muted]).toEqual([false, true]);
+  });
+
+  it('leaves the member’s microphone on', async () => {
+    await joinRoom();
+    await pressButton('Speak');
+
+    await toggleSound();
+
+    expect(listSentInputs()).toEqual(['microphone']);
+    expect(phone.device.webRtc.openTracks.get('microphone').enabled).toBe(true);
+  });
+});

@@ -35,6 +35,7 @@ function Room({ session }: { session: SessionRead }): ReactNode {
   const isFocused = useIsFocused();
   const isLive = session.state === 'live';
   const [isCameraRequested, setIsCameraRequested] = useState(false);
+  const [isSoundOn, setIsSoundOn] = useState(true);
   const isCameraShown = isCameraRequested && isLive;
   const publisher = usePublisher({
     sessionId: session.id,
@@ -55,11 +56,14 @@ function Room({ session }: { session: SessionRead }): ReactNode {
             session={session}
             publisher={publisher}
             isShown={isFocused && !isCameraShown}
+            isSoundOn={isSoundOn}
           />
           {session.state !== 'ended' && (
             <RoomActions
               session={session}
               publisher={publisher}
+              isSoundOn={isSoundOn}
+              onToggleSound={() => setIsSoundOn(!isSoundOn)}
               onShowCamera={() => setIsCameraRequested(true)}
             />
           )}

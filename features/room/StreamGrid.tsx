@@ -12,10 +12,11 @@ interface StreamGridProps {
   streams: StreamRead[];
   publisher: Publisher;
   isShown: boolean;
+  isSoundOn: boolean;
 }
 
 /** Every tile stays mounted for its sound. Only those in view receive video. */
-export function StreamGrid({ streams, publisher, isShown }: StreamGridProps): ReactNode {
+export function StreamGrid({ streams, publisher, isShown, isSoundOn }: StreamGridProps): ReactNode {
   const scrollRef = useRef<ScrollView>(null);
   const [viewport, setViewport] = useState<Size>({ width: 0, height: 0 });
   const [scrollOffset, setScrollOffset] = useState(0);
@@ -51,6 +52,7 @@ export function StreamGrid({ streams, publisher, isShown }: StreamGridProps): Re
             stream={stream}
             publisher={publisher}
             isVisible={isShown && !!frame && isFrameVisible(frame, viewport, scrollOffset)}
+            isSoundOn={isSoundOn}
             isEnlarged={stream.id === enlargedId}
             style={[styles.tile, frame]}
             onPress={() => toggleEnlarged(stream.id)}

@@ -20,6 +20,7 @@ interface VideoPageProps {
   session: SessionRead;
   publisher: Publisher;
   isShown: boolean;
+  isSoundOn: boolean;
 }
 
 function NotStartedState({ session }: { session: SessionRead }): ReactNode {
@@ -45,7 +46,7 @@ function NotStartedState({ session }: { session: SessionRead }): ReactNode {
   );
 }
 
-function Streams({ session, publisher, isShown }: VideoPageProps): ReactNode {
+function Streams({ session, ...gridProps }: VideoPageProps): ReactNode {
   const { t } = useTranslation();
   const { userId } = useWorkspace();
   const query = useStreams(session.id);
@@ -60,7 +61,7 @@ function Streams({ session, publisher, isShown }: VideoPageProps): ReactNode {
     return <QueryPlaceholder query={query} skeleton={<Skeleton style={styles.fill} />} />;
   }
   if (streams.length > 0) {
-    return <StreamGrid streams={streams} publisher={publisher} isShown={isShown} />;
+    return <StreamGrid streams={streams} {...gridProps} />;
   }
   return (
     <ScrollView contentContainerStyle={styles.fill}>

@@ -1,5 +1,5 @@
 import { useEvent } from 'expo';
-import { useVideoPlayer, VideoView } from 'expo-video';
+import { useVideoPlayer, type VideoPlayer, VideoView } from 'expo-video';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -30,6 +30,10 @@ export function HlsPlayer({ url, ...props }: HlsPlayerProps): ReactNode {
   );
 }
 
+function setPlayerMuted(player: VideoPlayer, isMuted: boolean): void {
+  player.muted = isMuted;
+}
+
 function HlsAttempt({
   url,
   fit,
@@ -38,12 +42,12 @@ function HlsAttempt({
   onRetry,
 }: HlsPlayerProps & { onRetry(): void }): ReactNode {
   const player = useVideoPlayer({ uri: url, contentType: 'hls' }, (created) => {
-    created.muted = isMuted;
     created.audioMixingMode = 'mixWithOthers';
   });
   const { status } = useEvent(player, 'statusChange', { status: player.status });
   const retryPlayback = useEffectEvent(onRetry);
 
+  useEffect(() => setPlayerMuted(player, isMuted), [player, isMuted]);
   useEffect(() => {
     if (status === 'readyToPlay') player.play();
     if (status !== 'error') return;

@@ -19,6 +19,7 @@ interface StreamTileProps {
   stream: StreamRead;
   publisher: Publisher;
   isVisible: boolean;
+  isSoundOn: boolean;
   isEnlarged: boolean;
   style: StyleProp<ViewStyle>;
   onPress(): void;
@@ -28,6 +29,7 @@ export function StreamTile({
   stream,
   publisher,
   isVisible,
+  isSoundOn,
   isEnlarged,
   style,
   onPress,
@@ -37,7 +39,7 @@ export function StreamTile({
   const { camera, isFrontCamera } = publisher;
   const isLocal = stream.id === publisher.stream?.id;
   // A member never hears their own stream, even one that comes from their other phone.
-  const isAudible = stream.userId !== userId;
+  const isAudible = isSoundOn && stream.userId !== userId;
   const reception = useReception(stream, {
     isVisible: isVisible && !isLocal,
     isAudible,
