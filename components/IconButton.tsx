@@ -29,7 +29,11 @@ export function IconCircle({
     <View
       style={[styles.circle, { width: size, height: size, backgroundColor: useColor(background) }]}
     >
-      <Icon name={icon} color={content} size={tone === 'plain' ? 26 : Math.round(size * 0.46)} />
+      <Icon
+        name={icon}
+        color={content}
+        size={background === 'transparent' ? 26 : Math.round(size * 0.46)}
+      />
     </View>
   );
 }

@@ -40,6 +40,9 @@ export class FakeLibraryServer extends FakeServer {
     this.addAssetRoute('DELETE /assets/:id(/upload)?', (asset) =>
       respondWithJson(this.assets.delete(asset.id), 204),
     );
+    this.addAssetRoute('POST /assets/:id/copies', (source, body) =>
+      respondWithJson(this.addAsset({ ...source, ...body })),
+    );
     this.addAssetRoute('POST /assets/:id/clips', (source, body) =>
       source.uploadState === 'done'
         ? respondWithJson(

@@ -27,6 +27,8 @@ test('group thread', async ({ openApp, apiUrl }) => {
   await captureScreen(page, 'chat-thread');
 
   await pressButton(page, 'Send an asset');
+  await captureScreen(page, 'chat-attachment-menu');
+  await pressButton(page, 'Choose from the Library');
   await captureScreen(page, 'chat-asset-picker');
   await pressButton(page, 'Close');
 
@@ -39,6 +41,16 @@ test('group thread', async ({ openApp, apiUrl }) => {
   await pressButton(page, 'Send');
   await expect(findText(page, 'Offline')).toBeVisible();
   await captureScreen(page, 'chat-offline');
+});
+
+test('capture from the composer', async ({ openApp }) => {
+  const page = await openApp('host', '/chat');
+  await pressButton(page, /^Ridge crew/);
+  await pressButton(page, 'Send an asset');
+  await pressButton(page, 'Take a photo or video');
+  await pressButton(page, 'Take photo');
+  await expect(findText(page, 'Send to this chat?')).toBeVisible();
+  await captureScreen(page, 'chat-capture');
 });
 
 test('new chat', async ({ openApp }) => {

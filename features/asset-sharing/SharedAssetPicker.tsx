@@ -29,11 +29,12 @@ export function SharedAssetPicker({
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const { tree } = useFolderTree();
-  const [unsharedAsset, setUnsharedAsset] = useState(assetToCopy);
+  const [pickedAsset, setPickedAsset] = useState<LibraryAsset>();
+  const unsharedAsset = assetToCopy ?? pickedAsset;
 
   function pickAsset(asset: LibraryAsset): void {
     if (tree.findFolder(asset.folderId)?.visibility === 'shared') onPick(asset.id);
-    else setUnsharedAsset(asset);
+    else setPickedAsset(asset);
   }
 
   async function pickCopy(asset: LibraryAsset, folder: LibraryFolder): Promise<void> {
@@ -50,7 +51,7 @@ export function SharedAssetPicker({
       title={t('assetSharing.copyTitle')}
       isDisabled={(folder) => folder.visibility !== 'shared'}
       onPick={(folder) => pickCopy(unsharedAsset, folder).catch(showErrorToast)}
-      onClose={assetToCopy ? onClose : () => setUnsharedAsset(undefined)}
+      onClose={assetToCopy ? onClose : () => setPickedAsset(undefined)}
     >
       <Banner
         icon="lock-closed-outline"

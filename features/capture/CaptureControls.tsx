@@ -10,7 +10,7 @@ import { fromDeviceAsset } from '@/lib/library/assetFields';
 
 import type { Capture } from './saveCapture';
 import { ShutterButton } from './ShutterButton';
-import { openCapturedAsset, type Shutter } from './useShutter';
+import type { Shutter } from './useShutter';
 
 const SIDE_BUTTON_SIZE = 50;
 
@@ -20,6 +20,7 @@ interface CaptureControlsProps {
   isCameraReady: boolean;
   onChangeKind(kind: Capture['kind']): void;
   onFlip(): void;
+  onOpenCapture(assetId: string): void;
 }
 
 export function CaptureControls({
@@ -28,6 +29,7 @@ export function CaptureControls({
   isCameraReady,
   onChangeKind,
   onFlip,
+  onOpenCapture,
 }: CaptureControlsProps): ReactNode {
   const { t } = useTranslation();
   const lastAsset = useUserData((data) => data.assets.get(shutter.lastAssetId ?? ''));
@@ -51,7 +53,7 @@ export function CaptureControls({
             <Touchable
               aria-label={t('capture.lastCapture')}
               disabled={shutter.isBusy}
-              onPress={() => openCapturedAsset(lastAsset.id)}
+              onPress={() => onOpenCapture(lastAsset.id)}
             >
               <AssetImage asset={fromDeviceAsset(lastAsset)} style={styles.thumbnail} />
             </Touchable>

@@ -1,5 +1,5 @@
 import type { CameraType } from 'expo-camera';
-import { useIsFocused, useLocalSearchParams } from 'expo-router';
+import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
@@ -17,7 +17,7 @@ import {
   showToast,
 } from '@/components';
 import { palette, radius } from '@/constants/theme';
-import { getFolderIcon, useDestination } from '@/features/folders';
+import { type DestinationOptions, getFolderIcon, useDestination } from '@/features/folders';
 import type { CameraHandle } from '@/lib/device/camera';
 import { describePosition, useCurrentPosition } from '@/lib/device/useCurrentPosition';
 import { useDevicePermission } from '@/lib/device/useDevicePermission';
@@ -33,10 +33,23 @@ const FLASH_MODES = {
   on: { icon: 'flash', next: 'off' },
 } as const;
 
+interface CaptureViewProps extends DestinationOptions {
+  /** Called once a capture is saved, and when its thumbnail is pressed. */
+  onOpenCapture(assetId: string): void;
+}
+
+function openCapturedAsset(assetId: string): void {
+  router.push({ pathname: '/asset/[assetId]', params: { assetId, origin: 'capture' } });
+}
+
 export function CaptureScreen(): ReactNode {
+  return <CaptureView onOpenCapture={openCapturedAsset} />;
+}
+
+export function CaptureView(props: CaptureViewProps): ReactNode {
   const { t } = useTranslation();
   const permission = useDevicePermission('camera', { request: true });
-  if (permission === 'granted') return <CameraScreen />;
+  if (permission === 'granted') return <CameraScreen {...props} />;
   return (
     <Screen>
       <Header title={t('capture.title')} leading={<BackButton icon="close" />} />
@@ -51,7 +64,7 @@ export function CaptureScreen(): ReactNode {
   );
 }
 
-function CameraScreen(): ReactNode {
+function CameraScreen({ usesLastFolder, onOpenCapture }: CaptureViewProps): ReactNode {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
   const cameraRef = useRef<CameraHandle>(null);
@@ -61,12 +74,14 @@ function CameraScreen(): ReactNode {
   const [isCameraReady, setIsCameraReady] = useState(false);
   const microphone = useDevicePermission('microphone', { request: kind === 'video' });
   const location = useCurrentPosition({ enabled: true });
-  const destination = useDestination(useLocalSearchParams<{ folderId?: string }>().folderId);
+  const { folderId } = useLocalSearchParams<{ folderId?: string }>();
+  const destination = useDestination(folderId, { usesLastFolder });
   const shutter = useShutter({
     cameraRef,
     position: location.position,
     canLocate: location.permission === 'granted',
     resolveDestination: destination.resolveDestination,
+    onOpenCapture,
   });
 
   // The camera is released while another screen covers this one, but not before a capture in
@@ -133,6 +148,7 @@ function CameraScreen(): ReactNode {
         isCameraReady={isCameraReady}
         onChangeKind={setKind}
         onFlip={() => setFacing(facing === 'back' ? 'front' : 'back')}
+        onOpenCapture={onOpenCapture}
       />
       {destination.sheet}
     </Screen>

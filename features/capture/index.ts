@@ -1,2 +1,2 @@
-export { CaptureScreen } from './CaptureScreen';
+export { CaptureScreen, CaptureView } from './CaptureScreen';
 export { useRecoveryNotice } from './useRecoveryNotice';

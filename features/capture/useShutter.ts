@@ -1,5 +1,5 @@
 import { impactAsync } from 'expo-haptics';
-import { router, useNavigation } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { type RefObject, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
@@ -23,6 +23,7 @@ interface ShutterOptions {
   position: Position | null;
   canLocate: boolean;
   resolveDestination(): Promise<Destination>;
+  onOpenCapture(assetId: string): void;
 }
 
 export interface Shutter {
@@ -33,15 +34,12 @@ export interface Shutter {
   pressShutter(kind: Capture['kind']): Promise<void>;
 }
 
-export function openCapturedAsset(assetId: string): void {
-  router.push({ pathname: '/asset/[assetId]', params: { assetId, origin: 'capture' } });
-}
-
 export function useShutter({
   cameraRef,
   position,
   canLocate,
   resolveDestination,
+  onOpenCapture,
 }: ShutterOptions): Shutter {
   const workspace = useWorkspace();
   const navigation = useNavigation();
@@ -98,7 +96,7 @@ export function useShutter({
       );
       if (canLocate && !stamp.position) attachLatePosition(workspace, assetId);
       setLastAssetId(assetId);
-      if (navigation.isFocused()) openCapturedAsset(assetId);
+      if (navigation.isFocused()) onOpenCapture(assetId);
     } catch (error) {
       showErrorToast(error);
     }

@@ -1,3 +1,4 @@
+export { ChannelCaptureScreen } from './capture/ChannelCaptureScreen';
 export { ChannelListScreen } from './channels/ChannelListScreen';
 export { GroupScreen } from './channels/GroupScreen';
 export { NewBroadcastScreen, NewGroupScreen } from './channels/NewChannelScreen';

@@ -4,6 +4,6 @@ export { FolderPickerSheet } from './FolderPickerSheet';
 export { FolderTreeList } from './FolderTreeList';
 export { FolderTreeProvider, useFolderTree } from './FolderTreeProvider';
 export { StorageTabs } from './StorageTabs';
-export { useDestination } from './useDestination';
+export { type DestinationOptions, useDestination } from './useDestination';
 export { useFolderActions } from './useFolderActions';
 export { useFolderSummary } from './useFolderSummary';

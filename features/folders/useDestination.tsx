@@ -8,6 +8,11 @@ import type { Destination } from '@/lib/library/types';
 import { FolderPickerSheet } from './FolderPickerSheet';
 import { useFolderTree } from './FolderTreeProvider';
 
+export interface DestinationOptions {
+  /** When false, the last folder used is neither proposed nor updated. The default is true. */
+  usesLastFolder?: boolean;
+}
+
 interface DestinationChoice {
   folder: NewFolder;
   /** The open folder picker, which the caller renders. */
@@ -18,7 +23,10 @@ interface DestinationChoice {
 }
 
 /** Where new assets go: the open folder, else the last one used, else the private default bin. */
-export function useDestination(openFolderId?: string): DestinationChoice {
+export function useDestination(
+  openFolderId?: string,
+  { usesLastFolder = true }: DestinationOptions = {},
+): DestinationChoice {
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const { tree } = useFolderTree();
@@ -36,7 +44,7 @@ export function useDestination(openFolderId?: string): DestinationChoice {
   const lastFolder = tree.findFolder(lastFolderIds[storage]);
   const folder =
     tree.findFolder(selectedId) ??
-    (lastFolder?.storage === storage ? lastFolder : undefined) ??
+    (usesLastFolder && lastFolder?.storage === storage ? lastFolder : undefined) ??
     tree
       .listBins(storage)
       .find((bin) => bin.name === defaultBin.name && bin.ownerId === workspace.userId);
@@ -45,9 +53,11 @@ export function useDestination(openFolderId?: string): DestinationChoice {
     const destination = folder
       ? tree.toDestination(folder)
       : { storage, folderId: await createFolder(workspace, defaultBin), ancestorIds: [] };
-    workspace.preferences.setState({
-      lastFolderIds: { ...lastFolderIds, [destination.storage]: destination.folderId },
-    });
+    if (usesLastFolder) {
+      workspace.preferences.setState({
+        lastFolderIds: { ...lastFolderIds, [destination.storage]: destination.folderId },
+      });
+    }
     return destination;
   }
 

@@ -8,7 +8,7 @@ import { getPlaybackSourcesOptions, type PlaybackSources } from '@/lib/api';
 import { AppError } from '@/lib/errors';
 import { isOnlyCopy } from '@/lib/library/assetFields';
 import type { LibraryAsset } from '@/lib/library/types';
-import { useIsMicrophoneLive } from '@/lib/streaming/liveMicrophone';
+import { useIsMicrophoneLive } from '@/lib/streaming/liveInputs';
 
 import { ProcessingState } from './ProcessingBanner';
 import { listSourceUrls, type PlaybackPurpose } from './sourceOrder';

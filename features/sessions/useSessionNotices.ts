@@ -3,7 +3,7 @@ import { t } from 'i18next';
 
 import { showToast } from '@/components';
 import { useServerEvent, useWorkspace } from '@/features/workspace';
-import { useIsMicrophoneLive } from '@/lib/streaming/liveMicrophone';
+import { useIsMicrophoneLive } from '@/lib/streaming/liveInputs';
 
 import { openSession } from './navigation';
 

@@ -17,7 +17,7 @@ import {
 import { useWorkspace } from '@/features/workspace';
 import type { StreamRead } from '@/lib/api';
 import { joinDetails } from '@/lib/format';
-import { useIsMicrophoneLive } from '@/lib/streaming/liveMicrophone';
+import { useIsMicrophoneLive } from '@/lib/streaming/liveInputs';
 
 import { StreamLabel } from './StreamLabel';
 import { StreamPicture } from './StreamPicture';

@@ -4,7 +4,7 @@ import { useStreamLocationPings } from '@/features/location-sharing';
 import type { StreamRead } from '@/lib/api';
 import { useDevicePermission } from '@/lib/device/useDevicePermission';
 import type { LiveMedia } from '@/lib/device/webrtc';
-import { useLiveMicrophoneReport } from '@/lib/streaming/liveMicrophone';
+import { useLiveInputReport } from '@/lib/streaming/liveInputs';
 import type { LinkStatus } from '@/lib/streaming/PeerLink';
 import { useIsForeground } from '@/lib/useIsForeground';
 
@@ -74,7 +74,8 @@ export function usePublisher({
     linkStatus.isConnected,
   );
   useStreamLocationPings(withLocation && stream?.withLocation ? stream.id : null);
-  useLiveMicrophoneReport(!!stream?.hasAudio);
+  useLiveInputReport('camera', !!stream?.hasVideo);
+  useLiveInputReport('microphone', !!stream?.hasAudio);
   useKeepAwake(!!stream);
 
   function changeSettings(changes: Partial<PublisherSettings>): void {

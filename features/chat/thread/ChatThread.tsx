@@ -10,6 +10,7 @@ import { type MessageContent, queueMessage } from '@/lib/chat/messageCommands';
 import { useIsForeground } from '@/lib/useIsForeground';
 
 import { useRegisterActiveChannel } from '../activeChannels';
+import { openChannelCapture } from '../navigation';
 import { useChannel } from '../queries';
 import { Composer } from './Composer';
 import { KeyboardAvoidingFrame } from './KeyboardAvoidingFrame';
@@ -42,6 +43,12 @@ function Conversation({
     listRef.current?.scrollToNewest();
   }
 
+  function openCamera(): void {
+    // The capture is queued from another screen, and its message should be in view on return.
+    listRef.current?.scrollToNewest();
+    openChannelCapture(channel.id);
+  }
+
   return (
     <KeyboardAvoidingFrame style={styles.fill}>
       {messages && !!query.error && !query.isPaused && (
@@ -65,7 +72,12 @@ function Conversation({
           <QueryPlaceholder query={query} />
         )}
       </View>
-      <Composer channelId={channel.id} isReadOnly={!canPost} onSend={sendMessage} />
+      <Composer
+        channelId={channel.id}
+        isReadOnly={!canPost}
+        onSend={sendMessage}
+        onOpenCamera={openCamera}
+      />
     </KeyboardAvoidingFrame>
   );
 }

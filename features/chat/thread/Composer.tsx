@@ -1,27 +1,32 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, TextInput, View } from 'react-native';
+import { TextInput, View } from 'react-native';
 
 import { Banner, createThemedStyles, IconButton, showErrorToast, useColors } from '@/components';
 import { MAX_MESSAGE_LENGTH } from '@/constants/limits';
 import { MIN_TOUCH_SIZE, palette, radius, spacing, typography } from '@/constants/theme';
-import { SharedAssetPicker } from '@/features/asset-sharing';
 import type { MessageContent } from '@/lib/chat/messageCommands';
 
+import { AttachmentButton } from './AttachmentButton';
 import { useDraft } from './useDraft';
 
 interface ComposerProps {
   channelId: string;
   isReadOnly: boolean;
   onSend(content: MessageContent): Promise<void>;
+  onOpenCamera(): void;
 }
 
-export function Composer({ channelId, isReadOnly, onSend }: ComposerProps): ReactNode {
+export function Composer({
+  channelId,
+  isReadOnly,
+  onSend,
+  onOpenCamera,
+}: ComposerProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
   const [draft, setDraft] = useDraft(channelId);
-  const [isPickingAsset, setIsPickingAsset] = useState(false);
   const body = draft.trim();
   const isTooLong = [...body].length > MAX_MESSAGE_LENGTH;
   const canSend = !isReadOnly && body !== '' && !isTooLong;
@@ -34,13 +39,7 @@ export function Composer({ channelId, isReadOnly, onSend }: ComposerProps): Reac
     });
   }
 
-  function openAssetPicker(): void {
-    Keyboard.dismiss();
-    setIsPickingAsset(true);
-  }
-
   function sendAsset(assetId: string): void {
-    setIsPickingAsset(false);
     onSend({ body: '', assetId }).catch(showErrorToast);
   }
 
@@ -55,12 +54,10 @@ export function Composer({ channelId, isReadOnly, onSend }: ComposerProps): Reac
         />
       )}
       <View style={styles.row}>
-        <IconButton
-          icon="images"
-          tone="link"
-          label={t('chat.sendAsset')}
+        <AttachmentButton
           disabled={isReadOnly}
-          onPress={openAssetPicker}
+          onOpenCamera={onOpenCamera}
+          onPickAsset={sendAsset}
         />
         <TextInput
           multiline
@@ -83,13 +80,6 @@ export function Composer({ channelId, isReadOnly, onSend }: ComposerProps): Reac
           onPress={sendText}
         />
       </View>
-      {isPickingAsset && (
-        <SharedAssetPicker
-          title={t('chat.sendAsset')}
-          onPick={sendAsset}
-          onClose={() => setIsPickingAsset(false)}
-        />
-      )}
     </View>
   );
 }

@@ -1,0 +1,1 @@
+export { ChannelCaptureScreen as default } from '@/features/chat';
