@@ -1,3 +1,4 @@
+export { AgendaCard } from './AgendaCard';
 export { AlwaysDark, FocusedScreenTheme, LightStatusBar } from './AlwaysDark';
 export { Avatar } from './Avatar';
 export { Badge } from './Badge';

@@ -10,6 +10,8 @@ test('calendar and tasks', async ({ openApp }) => {
   await page.getByRole('tab', { name: 'Calendar' }).click();
   await expect(findText(page, 'Safety talk')).toBeVisible();
   await captureScreen(page, 'calendar');
+  await findText(page, 'Photograph the north pier').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'agenda');
 
   await pressButton(page, 'New event');
   await captureScreen(page, 'event-form');

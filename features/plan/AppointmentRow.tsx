@@ -1,22 +1,23 @@
 import dayjs from 'dayjs';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Button, Card, Icon, ListRow } from '@/components';
-import { palette, radius, spacing } from '@/constants/theme';
+import { AgendaCard, Icon, IconButton, ListRow } from '@/components';
 import { openSession } from '@/features/sessions';
-import { formatDateTime, formatTime, joinDetails } from '@/lib/format';
+import type { EventRead } from '@/lib/api';
+import { formatDateTime, formatDay, formatTime, joinDetails, toDayString } from '@/lib/format';
 import type { Appointment } from '@/lib/plan/agenda';
 
 import { useAppointmentMenu } from './useAppointmentMenu';
 
-/** Omits the day from a time on `day`. */
-function formatTimeFrom(day: string | undefined, time: string): string {
-  return day && dayjs(time).isSame(day, 'day') ? formatTime(time) : formatDateTime(time);
+/** Omits the day when the event ends on the day of its `start`. */
+function describeEnd({ start, end }: EventRead): string {
+  const time = dayjs(end).isSame(start, 'day') ? formatTime(end) : formatDateTime(end);
+  return t('plan.until', { time });
 }
 
-/** `day` is the day whose agenda holds the row. */
+/** `day` is the day whose agenda holds the row. A start on any other day is shown with its date. */
 export function AppointmentRow({
   appointment,
   day,
@@ -26,33 +27,34 @@ export function AppointmentRow({
 }): ReactNode {
   const { title, start, event, session } = appointment;
   const menu = useAppointmentMenu(appointment);
-  const period =
-    formatTimeFrom(day, start) + (event ? ` – ${formatTimeFrom(start, event.end)}` : '');
   return (
-    <Card style={styles.card}>
-      <View style={[styles.bar, { backgroundColor: session ? palette.live : palette.success }]} />
+    <AgendaCard time={formatTime(start)} barColor={session ? 'live' : 'success'}>
       <ListRow
         title={title}
-        subtitle={joinDetails(period, session && t('plan.session'))}
+        subtitle={joinDetails(
+          toDayString(start) !== day && formatDay(start),
+          session && t('plan.session'),
+          event && describeEnd(event),
+        )}
         trailing={session ? null : <Icon name="ellipsis-horizontal" color="outline" />}
         style={styles.details}
         onPress={menu.openMenu}
       />
       {session && (
-        <Button
-          pill
+        <IconButton
+          icon="videocam"
           tone={session.state === 'live' ? 'live' : 'neutral'}
-          label={t(session.state === 'ended' ? 'tasks.view' : 'plan.join')}
+          label={t(session.state === 'ended' ? 'plan.viewSession' : 'sessions.joinNamed', {
+            title: session.title,
+          })}
           onPress={() => openSession(session.id)}
         />
       )}
       {menu.sheet}
-    </Card>
+    </AgendaCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  bar: { width: 4, height: 36, borderRadius: radius.full },
   details: { flex: 1 },
 });

@@ -5,7 +5,7 @@ import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { MonthCalendar, QueryPlaceholder, ScreenContent, Text } from '@/components';
 import { palette } from '@/constants/theme';
-import { TaskRow, useTasks } from '@/features/tasks';
+import { AgendaTaskRow, useTasks } from '@/features/tasks';
 import { usePullToRefresh } from '@/features/workspace';
 import type { TaskRead } from '@/lib/api';
 import { type Appointment, selectAppointmentsOnDay } from '@/lib/plan/agenda';
@@ -59,7 +59,7 @@ export function CalendarView({
         <AppointmentRow key={appointment.id} appointment={appointment} day={selectedDay} />
       ))}
       {agenda.tasks.map((task) => (
-        <TaskRow key={task.id} task={task} />
+        <AgendaTaskRow key={task.id} task={task} />
       ))}
       {!query.data && <QueryPlaceholder query={query} />}
       {query.data && agenda.appointments.length + agenda.tasks.length === 0 && (

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Badge, Card, IconButton, ListRow, showErrorToast } from '@/components';
+import { AgendaCard, Badge, Card, IconButton, ListRow, showErrorToast } from '@/components';
 import { spacing } from '@/constants/theme';
 import { useHasPermission, useMembers, useWorkspace } from '@/features/workspace';
 import type { TaskRead } from '@/lib/api';
@@ -39,12 +39,9 @@ function DueBadge({ task }: { task: TaskRead }): ReactNode {
   );
 }
 
-export function TaskRow({ task }: { task: TaskRead }): ReactNode {
+function StatusButton({ task }: { task: TaskRead }): ReactNode {
   const { t } = useTranslation();
-  const { outbox, userId } = useWorkspace();
-  const canEdit = useHasPermission('plan.manage');
-  const assignee = useMembers().data?.find((member) => member.userId === task.assigneeId);
-  const [isEditing, setIsEditing] = useState(false);
+  const { outbox } = useWorkspace();
   const { icon, tone, next } = STATUS_BUTTONS[task.status];
 
   function advanceStatus(): void {
@@ -53,26 +50,68 @@ export function TaskRow({ task }: { task: TaskRead }): ReactNode {
   }
 
   return (
-    <Card style={styles.card}>
-      <IconButton
-        icon={icon}
-        tone={tone}
-        label={t(`tasks.advanceTo.${next}`, { title: task.title })}
-        onPress={advanceStatus}
-      />
+    <IconButton
+      icon={icon}
+      tone={tone}
+      label={t(`tasks.advanceTo.${next}`, { title: task.title })}
+      onPress={advanceStatus}
+    />
+  );
+}
+
+function TaskDetails({ task, footer }: { task: TaskRead; footer?: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  const { userId } = useWorkspace();
+  const canEdit = useHasPermission('plan.manage');
+  const assignee = useMembers().data?.find((member) => member.userId === task.assigneeId);
+  const [isEditing, setIsEditing] = useState(false);
+  return (
+    <>
       <ListRow
         title={task.title}
         subtitle={joinDetails(
           t(`tasks.statuses.${task.status}`),
           task.assigneeId !== userId && (assignee?.displayName ?? t('tasks.unassigned')),
         )}
-        footer={<DueBadge task={task} />}
+        footer={footer}
         trailing={null}
         style={styles.details}
         onPress={canEdit ? () => setIsEditing(true) : undefined}
       />
       {isEditing && <TaskSheet task={task} onClose={() => setIsEditing(false)} />}
+    </>
+  );
+}
+
+export function TaskRow({ task }: { task: TaskRead }): ReactNode {
+  return (
+    <Card style={styles.card}>
+      <StatusButton task={task} />
+      <TaskDetails task={task} footer={<DueBadge task={task} />} />
     </Card>
+  );
+}
+
+/** A task in the agenda of its due day. */
+export function AgendaTaskRow({ task }: { task: TaskRead }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <AgendaCard time={t('tasks.dueShort')} barColor="accent">
+      <TaskDetails
+        task={task}
+        footer={
+          isOverdue(task) && (
+            <Badge
+              tone="warning"
+              icon="alert-circle"
+              label={t('tasks.overdue')}
+              style={styles.due}
+            />
+          )
+        }
+      />
+      <StatusButton task={task} />
+    </AgendaCard>
   );
 }
 

@@ -1,5 +1,5 @@
 export { MyTasksChip } from './MyTasksChip';
 export { TaskBoard } from './TaskBoard';
-export { TaskRow } from './TaskRow';
+export { AgendaTaskRow, TaskRow } from './TaskRow';
 export { TaskSheet } from './TaskSheet';
 export { useAssignmentNotices, useTasks } from './useTasks';
