@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -31,18 +31,26 @@ export function BackButton({
 /** `children` are the actions on the right. */
 type HeaderProps = PropsWithChildren<{ title: string; subtitle?: string }>;
 
-/** The header of a stack screen. */
+/** The header of a stack screen. Its title takes two lines at most, until it is pressed. */
 export function Header({
   title,
   subtitle,
   leading = <BackButton />,
   children,
 }: HeaderProps & { leading?: ReactNode }): ReactNode {
+  const [isTitleExpanded, setIsTitleExpanded] = useState(false);
   return (
     <View style={[styles.header, styles.stackHeader]}>
       {leading}
       <View style={styles.titles}>
-        <Text variant="subheading" role="heading" compact>
+        <Text
+          variant="subheading"
+          role="heading"
+          compact
+          numberOfLines={isTitleExpanded ? 0 : 2}
+          suppressHighlighting
+          onPress={() => setIsTitleExpanded(!isTitleExpanded)}
+        >
           {title}
         </Text>
         {!!subtitle && (

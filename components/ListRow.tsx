@@ -10,7 +10,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 interface ListRowProps extends TouchableProps {
   title: string;
-  /** The default is 2. */
+  /** The default is 2; 0 shows the whole title. */
   titleLineCount?: number;
   subtitle?: string;
   value?: string;

@@ -29,6 +29,7 @@ test('live room', async ({ openApp }) => {
     publishers.push(publisher);
   }
   await pressButton(publishers[1], 'Mute');
+  await captureScreen(publishers[1], 'room-field-member');
 
   const page = await openApp('host', '/sessions');
   await expect(findText(page, '3 streams')).toBeVisible(STREAMING_TIMEOUT);

@@ -31,6 +31,7 @@ export function AppointmentRow({
     <AgendaCard time={formatTime(start)} barColor={session ? 'live' : 'success'}>
       <ListRow
         title={title}
+        titleLineCount={0}
         subtitle={joinDetails(
           toDayString(start) !== day && formatDay(start),
           session && t('plan.session'),

@@ -64,7 +64,7 @@ export function LiveSessionCard({ session }: { session: SessionRead }): ReactNod
         <Badge tone="live" icon="ellipse" label={t('streaming.live')} />
         {streamCount > 0 && <Badge label={t('sessions.streamCount', { count: streamCount })} />}
       </View>
-      <Text variant="heading" color="white" numberOfLines={2}>
+      <Text variant="heading" color="white" numberOfLines={3}>
         {title}
       </Text>
       <Text variant="caption" color="white">

@@ -41,7 +41,13 @@ export function SessionRow({ session }: { session: SessionRead }): ReactNode {
   );
   return (
     <Card style={styles.card}>
-      <ListRow title={title} subtitle={subtitle} leading={date} onPress={() => openSession(id)} />
+      <ListRow
+        title={title}
+        titleLineCount={0}
+        subtitle={subtitle}
+        leading={date}
+        onPress={() => openSession(id)}
+      />
     </Card>
   );
 }

@@ -69,6 +69,7 @@ function TaskDetails({ task, footer }: { task: TaskRead; footer?: ReactNode }): 
     <>
       <ListRow
         title={task.title}
+        titleLineCount={0}
         subtitle={joinDetails(
           t(`tasks.statuses.${task.status}`),
           task.assigneeId !== userId && (assignee?.displayName ?? t('tasks.unassigned')),

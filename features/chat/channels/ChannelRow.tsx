@@ -59,7 +59,7 @@ export function ChannelRow({ channel, style, onPress }: ChannelRowProps): ReactN
       <ChannelAvatar channel={channel} />
       <View style={styles.texts}>
         <View style={styles.line}>
-          <Text variant="bodyStrong" numberOfLines={1} style={styles.stretched}>
+          <Text variant="bodyStrong" numberOfLines={2} style={styles.stretched}>
             {name}
           </Text>
           <Text variant="caption" color={isUnread ? 'primary' : 'onSurfaceVariant'} compact>
