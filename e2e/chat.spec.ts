@@ -127,7 +127,7 @@ test('a private asset is sent as a shared copy whose card opens', async ({
   const sender = await openApp('field', group.path);
 
   await pressButton(sender, 'Send an asset');
-  await pressButton(sender, 'Choose from the Library');
+  await chooseMenuItem(sender, 'Choose from the Library');
   await findTile(sender, 'Old quarry').click();
   await pressButton(sender, new RegExp(`^${bin.name}`));
   await confirmDialog(sender, 'Share');

@@ -1,6 +1,7 @@
 import { addChannel } from '@/dev/chatApi';
 
 import {
+  chooseMenuItem,
   confirmDialog,
   createUniqueName,
   disconnectServer,
@@ -21,7 +22,7 @@ test('a photo taken offline from the composer reaches a colleague', async ({
   const sender = await openApp('field', path);
   await expect(findText(sender, 'No messages yet')).toBeVisible();
   await pressButton(sender, 'Send an asset');
-  await pressButton(sender, 'Take a photo or video');
+  await chooseMenuItem(sender, 'Take a photo or video');
   const reconnectServer = await disconnectServer(sender, apiUrl);
 
   await pressButton(sender, 'Take photo');

@@ -1,4 +1,4 @@
-import { pressButton } from './support/actions';
+import { chooseMenuItem, pressButton } from './support/actions';
 import { expect } from './support/fixtures';
 import { observePeerConnection, test } from './support/rooms';
 
@@ -22,7 +22,7 @@ test('Sound mutes and restores a voice over WebRTC and HLS', async ({ openApp, s
   await test.step('HLS', async () => {
     const player = listener.locator('video');
     await pressButton(listener, 'Options for Freya Murray');
-    await pressButton(listener, 'Adapt to a slow connection');
+    await chooseMenuItem(listener, 'Adapt to a slow connection');
     await expect(player).toHaveJSProperty('muted', false);
     await soundSwitch.uncheck();
     await expect(player).toHaveJSProperty('muted', true);

@@ -1,6 +1,12 @@
 import { addChannel, postMessage } from '@/dev/chatApi';
 
-import { disconnectServer, findText, findTile, pressButton } from '../support/actions';
+import {
+  chooseMenuItem,
+  disconnectServer,
+  findText,
+  findTile,
+  pressButton,
+} from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
 
@@ -28,7 +34,7 @@ test('group thread', async ({ openApp, apiUrl }) => {
 
   await pressButton(page, 'Send an asset');
   await captureScreen(page, 'chat-attachment-menu');
-  await pressButton(page, 'Choose from the Library');
+  await chooseMenuItem(page, 'Choose from the Library');
   await captureScreen(page, 'chat-asset-picker');
   await pressButton(page, 'Close');
 
@@ -47,7 +53,7 @@ test('capture from the composer', async ({ openApp }) => {
   const page = await openApp('host', '/chat');
   await pressButton(page, /^Ridge crew/);
   await pressButton(page, 'Send an asset');
-  await pressButton(page, 'Take a photo or video');
+  await chooseMenuItem(page, 'Take a photo or video');
   await pressButton(page, 'Take photo');
   await expect(findText(page, 'Send to this chat?')).toBeVisible();
   await captureScreen(page, 'chat-capture');
