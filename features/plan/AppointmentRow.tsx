@@ -23,7 +23,7 @@ export function AppointmentRow({
   day,
 }: {
   appointment: Appointment;
-  day?: string;
+  day: string;
 }): ReactNode {
   const { title, start, event, session } = appointment;
   const menu = useAppointmentMenu(appointment);

@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
 
@@ -10,14 +10,36 @@ import {
   Screen,
   ScreenContent,
   SectionTitle,
+  Text,
 } from '@/components';
 import { TaskRow, useTasks } from '@/features/tasks';
 import { OfflineBanner, usePullToRefresh, useWorkspace } from '@/features/workspace';
+import { formatDay, toDayString } from '@/lib/format';
+import type { Appointment } from '@/lib/plan/agenda';
 
 import { AppointmentRow } from './AppointmentRow';
 import { useAppointments } from './queries';
 
 const MAX_DONE_TASKS = 10;
+
+/** `appointments` must be sorted by start. */
+function AppointmentsByDay({ appointments }: { appointments: Appointment[] }): ReactNode {
+  return appointments.map((appointment, index) => {
+    const day = toDayString(appointment.start);
+    const previous = appointments[index - 1];
+    const isFirstOfDay = !previous || toDayString(previous.start) !== day;
+    return (
+      <Fragment key={appointment.id}>
+        {isFirstOfDay && (
+          <Text variant="label" color="onSurfaceVariant" role="heading">
+            {formatDay(day)}
+          </Text>
+        )}
+        <AppointmentRow appointment={appointment} day={day} />
+      </Fragment>
+    );
+  });
+}
 
 export function MyTasksScreen(): ReactNode {
   const { t } = useTranslation();
@@ -50,9 +72,7 @@ export function MyTasksScreen(): ReactNode {
           <TaskRow key={task.id} task={task} />
         ))}
         {upcoming.length > 0 && <SectionTitle title={t('plan.upcoming')} />}
-        {upcoming.map((appointment) => (
-          <AppointmentRow key={appointment.id} appointment={appointment} />
-        ))}
+        <AppointmentsByDay appointments={upcoming} />
         {doneTasks.length > 0 && <SectionTitle title={t('tasks.statuses.done')} />}
         {doneTasks.map((task) => (
           <TaskRow key={task.id} task={task} />

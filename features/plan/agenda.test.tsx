@@ -15,40 +15,46 @@ beforeEach(async () => {
   phone.server.organisation.permissions.push('plan.manage');
 });
 
-function openAgendaWith(route: string, fields: object) {
+function serveItems(path: string, items: object[]) {
   const { organisation, userId } = phone.server;
-  const item = {
-    id: randomUUID(),
-    orgId: organisation.id,
-    ownerId: userId,
-    title: 'Survey',
-    ...fields,
-  };
-  phone.server.addRoute(route, () => respondWithPage([item]));
-  return renderApp(phone.device, '/plan');
+  const defaults = { orgId: organisation.id, ownerId: userId, title: 'Survey' };
+  const rows = items.map((item) => ({ id: randomUUID(), ...defaults, ...item }));
+  phone.server.addRoute(`GET ${path}`, () => respondWithPage(rows));
+}
+
+function buildFourHourEvent(localStart: string) {
+  const start = dayjs(localStart);
+  return { start: start.toISOString(), end: start.add(4, 'hour').toISOString(), sessionId: null };
 }
 
 it.each([
-  ['2027-03-10T14:00', '2027-03-10T15:00', '14:00', 'Until 15:00'],
-  ['2027-03-10T22:00', '2027-03-11T04:00', '22:00', 'Until Tomorrow 04:00'],
-  ['2027-03-09T22:00', '2027-03-10T04:00', '22:00', 'Yesterday · Until Today 04:00'],
-])(
-  'shows an event from %s to %s as %s beside "%s"',
-  async (start, end, expectedTime, expectedDetails) => {
-    await openAgendaWith('GET /events', {
-      start: dayjs(start).toISOString(),
-      end: dayjs(end).toISOString(),
-      sessionId: null,
-    });
+  ['2027-03-10T14:00', '14:00', 'Until 18:00'],
+  ['2027-03-10T22:00', '22:00', 'Until Tomorrow 02:00'],
+  ['2027-03-09T22:00', '22:00', 'Yesterday · Until Today 02:00'],
+])('shows an event at %s as %s beside "%s"', async (start, expectedTime, expectedDetails) => {
+  serveItems('/events', [buildFourHourEvent(start)]);
 
-    expect(screen.getByText(expectedTime)).toBeOnTheScreen();
-    expect(screen.getByText(expectedDetails)).toBeOnTheScreen();
-  },
-);
+  await renderApp(phone.device, '/plan');
 
-it('shows a task with Due in place of a time', async () => {
-  await openAgendaWith('GET /tasks', { due: '2027-03-10', status: 'open', assigneeId: null });
+  expect(screen.getByText(expectedTime)).toBeOnTheScreen();
+  expect(screen.getByText(expectedDetails)).toBeOnTheScreen();
+});
+
+it('shows a task with Due instead of a time', async () => {
+  serveItems('/tasks', [{ due: '2027-03-10', status: 'open', assigneeId: null }]);
+
+  await renderApp(phone.device, '/plan');
 
   expect(screen.getByText('Due')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Start Survey' })).toBeOnTheScreen();
+});
+
+it('gives each day of upcoming events one heading', async () => {
+  const starts = ['2027-03-10T14:00', '2027-03-10T15:00', '2027-03-11T08:00'];
+  serveItems('/events', starts.map(buildFourHourEvent));
+
+  await renderApp(phone.device, '/my-tasks');
+
+  expect(screen.getAllByRole('heading', { name: 'Today' })).toHaveLength(1);
+  expect(screen.getAllByRole('heading', { name: 'Tomorrow' })).toHaveLength(1);
 });
