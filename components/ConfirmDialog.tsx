@@ -61,10 +61,10 @@ export function ConfirmDialogHost(): ReactNode {
         aria-label={confirmation.title}
         contentContainerStyle={styles.content}
       >
-        <Text variant="heading" role="heading">
+        <Text variant="heading" role="heading" centered>
           {confirmation.title}
         </Text>
-        <Text color="onSurfaceVariant" style={styles.message}>
+        <Text color="onSurfaceVariant" centered style={styles.message}>
           {confirmation.message}
         </Text>
         <Button

@@ -9,14 +9,20 @@ import {
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
+  /** Replaces the default pressed state, which is a fade. */
+  pressedStyle?: StyleProp<ViewStyle>;
 }
 
 /** The base of everything that can be pressed. It shows the pressed and disabled states. */
-export function Touchable({ style, ...props }: TouchableProps): ReactNode {
+export function Touchable({
+  style,
+  pressedStyle = styles.pressed,
+  ...props
+}: TouchableProps): ReactNode {
   return (
     <Pressable
       role="button"
-      style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
+      style={({ pressed }) => [style, pressed && pressedStyle, props.disabled && styles.disabled]}
       {...props}
     />
   );

@@ -33,7 +33,11 @@ interface ActionCardProps {
 function ActionCard({ icon, label, isPrimary, onPress }: ActionCardProps): ReactNode {
   const styles = useStyles();
   return (
-    <Touchable style={[styles.card, isPrimary && styles.primaryCard]} onPress={() => onPress()}>
+    <Touchable
+      style={[styles.card, isPrimary && styles.primaryCard]}
+      pressedStyle={styles.pressedCard}
+      onPress={() => onPress()}
+    >
       <View style={styles.icon}>
         <Icon
           name={icon}
@@ -67,6 +71,7 @@ const useStyles = createThemedStyles((colors) => ({
     minWidth: 76,
   },
   primaryCard: { flexGrow: 1.5, flexShrink: 0, backgroundColor: colors.inverseSurface },
+  pressedCard: { opacity: 0.85, transform: [{ scale: 0.97 }] },
   icon: { alignSelf: 'flex-end' },
   secondaryLabel: { fontSize: 14, lineHeight: 17 },
 }));
