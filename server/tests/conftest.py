@@ -6,12 +6,10 @@ import secrets
 import socket
 from contextlib import AsyncExitStack
 
-import httpx2
 import pytest
 import uvicorn
 from alembic import command
 from celery.app.task import Task
-from hypothesis import settings as hypothesis_settings
 from sqlalchemy import make_url
 
 from fieldroom.app import create_app
@@ -19,15 +17,12 @@ from fieldroom.core.clock import get_utc_now
 from fieldroom.core.database import Base, get_engine, open_transaction
 from fieldroom.migrations import build_alembic_config
 from fieldroom.organisations.permissions import Role
-from tests.support.clients import create_member_client
+from tests.support.clients import ApiClient, create_member_client
 from tests.support.factories import create_folder, create_member, create_organisation
 from tests.support.identity_provider import IdentityProvider
 from tests.support.jobs import JobQueue
 from tests.support.sockets import connect_socket
 from tests.support.stores import create_temporary_database, delete_redis_keys
-
-hypothesis_settings.register_profile("seeded", derandomize=True, database=None, deadline=None)
-hypothesis_settings.load_profile("seeded")
 
 
 @pytest.fixture(scope="session")
@@ -74,7 +69,8 @@ def environment(database_url, identity_provider, api_url, tmp_path_factory):
 @pytest.fixture(scope="session", autouse=True)
 async def api_server(environment, api_socket):
     await asyncio.to_thread(command.upgrade, build_alembic_config(), "head")
-    server = uvicorn.Server(uvicorn.Config(create_app(), log_config=None))
+    # With the default, the server could close an idle connection just as a client reuses it.
+    server = uvicorn.Server(uvicorn.Config(create_app(), log_config=None, timeout_keep_alive=600))
     server_task = asyncio.create_task(server.serve([api_socket]))
     yield server
     server.should_exit = True
@@ -132,7 +128,7 @@ def open_socket(exit_stack):
 
 @pytest.fixture
 async def anonymous(api_url):
-    async with httpx2.AsyncClient(base_url=api_url) as client:
+    async with ApiClient(base_url=api_url) as client:
         yield client
 
 

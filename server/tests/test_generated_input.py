@@ -4,7 +4,6 @@ from contextlib import suppress
 
 import pytest
 from websockets import ConnectionClosed
-from websockets.asyncio.client import connect
 
 from fieldroom.core.settings import get_settings
 from fieldroom.realtime.schemas import CloseCode
@@ -13,8 +12,9 @@ from tests.support.generated_input import InputGenerator
 from tests.support.media import encode_image, generate_video
 from tests.support.mediamtx import run_media_server
 from tests.support.openapi import DOCUMENT, OPERATIONS
+from tests.support.rooms import create_canvas_token
 from tests.support.scene import create_scene
-from tests.support.sockets import EventSocket
+from tests.support.sockets import connect_raw_socket
 
 CHUNK = "chunk"
 COLOR = "#FF9191"
@@ -34,7 +34,7 @@ async def scene(admin, field):
 
 @pytest.fixture
 async def canvas_token(admin, scene):
-    return (await admin.post(f"/sessions/{scene.session_id}/canvas-token")).json()["token"]
+    return await create_canvas_token(admin, scene.session)
 
 
 @pytest.fixture
@@ -136,9 +136,9 @@ async def test_generated_writes_cause_no_server_error(write_operation, list_serv
     assert await list_server_errors(write_operation) == []
 
 
-async def is_handled(socket_url, frames):
+async def is_handled(client, path, frames):
     """Return whether the socket still answers after `frames`, or was closed with a refusal."""
-    async with connect(socket_url, create_connection=EventSocket, max_queue=None) as socket:
+    async with connect_raw_socket(client, path) as socket:
         with suppress(ConnectionClosed):
             for frame in [*frames, "{}"]:
                 await socket.send(frame)
@@ -151,14 +151,13 @@ async def is_handled(socket_url, frames):
 
 @pytest.mark.parametrize("event_name", EVENT_SCHEMAS)
 async def test_generated_frames_cause_no_server_error(
-    admin, api_url, known_values, canvas_token, event_name
+    admin, known_values, canvas_token, event_name
 ):
     path, auth_type, token = (
         ("/canvas/ws", "canvas.auth", canvas_token)
         if event_name.startswith("Canvas")
         else ("/ws", "auth", admin.tokens.access_token)
     )
-    socket_url = api_url.replace("http", "ws") + path
     auth_frame = json.dumps({"type": auth_type, "token": token, "orgId": str(admin.member.org_id)})
     handshake = [] if event_name.endswith("Authenticate") else [auth_frame]
     generator = InputGenerator(event_name, known_values | {"token": [token]})
@@ -166,7 +165,7 @@ async def test_generated_frames_cause_no_server_error(
     unhandled_frames = [
         frame
         for frame in generator.generate_frames(EVENT_SCHEMAS[event_name])
-        if not await is_handled(socket_url, [*handshake, frame])
+        if not await is_handled(admin, path, [*handshake, frame])
     ]
 
     assert unhandled_frames == []

@@ -2,7 +2,7 @@ import pytest
 
 from fieldroom.core.jobs import Queue
 from fieldroom.organisations.permissions import Role
-from tests.support.clients import generate_id
+from tests.support.library import post_clip
 from tests.support.media import generate_video
 from tests.support.scene import ACTIONS, create_scene
 
@@ -113,9 +113,6 @@ async def test_every_role_cuts_a_clip(create_client, field, folder, job_queue, t
     await job_queue.run_jobs(Queue.THUMBNAILS)
     client = await create_client(role)
 
-    response = await client.post(
-        f"/assets/{video_id}/clips",
-        json={"id": generate_id(), "title": "Clip", "inFrame": 0, "outFrame": 5},
-    )
+    response = await post_clip(client, video_id, inFrame=0, outFrame=5)
 
     assert response.status_code == 201

@@ -1,7 +1,5 @@
-from fieldroom.assets.models import Asset
-from fieldroom.core.database import open_transaction
-from fieldroom.trash.purge import purge_assets
 from tests.support.factories import create_asset
+from tests.support.library import purge_asset
 from tests.support.plan import post_event, post_task
 from tests.support.tags import create_attribute, set_tag
 
@@ -32,8 +30,7 @@ async def test_entries_are_filtered_by_action(analyst):
 async def test_entry_outlives_its_target(field, folder):
     asset_id = await field.upload_file(folder, b"data", title="Culvert")
 
-    async with open_transaction() as db:
-        await purge_assets(db, Asset.id == asset_id)
+    await purge_asset(asset_id)
 
     assert await field.list_values("/activity", "targetName", targetId=asset_id) == ["Culvert"]
 

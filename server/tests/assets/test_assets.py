@@ -3,6 +3,7 @@ import pytest
 from fieldroom.core.limits import MAX_FILE_BYTES
 from tests.support.clients import generate_id, get_problem
 from tests.support.factories import create_asset, list_logged_actions
+from tests.support.library import copy_asset, move_asset
 
 
 async def test_two_files_with_one_name_are_two_assets(field, folder):
@@ -83,7 +84,7 @@ async def test_other_member_cannot_rename_an_asset(analyst, folder):
 async def test_move_to_a_private_folder_hides_the_asset(field, analyst, folder, private_folder):
     asset = await create_asset(folder)
 
-    await field.patch(f"/assets/{asset.id}", json={"folderId": str(private_folder.id)})
+    await move_asset(field, asset.id, private_folder)
 
     assert await analyst.list_values("/assets", "id") == []
 
@@ -91,17 +92,15 @@ async def test_move_to_a_private_folder_hides_the_asset(field, analyst, folder, 
 async def test_copy_belongs_to_the_member_who_made_it(analyst, folder):
     asset = await create_asset(folder)
 
-    response = await analyst.post(
-        f"/assets/{asset.id}/copies", json={"id": generate_id(), "folderId": str(folder.id)}
-    )
+    copy_id = await copy_asset(analyst, asset.id, folder)
 
-    assert response.json()["ownerId"] == str(analyst.member.user_id)
+    copy = await analyst.get_json(f"/assets/{copy_id}")
+    assert copy["ownerId"] == str(analyst.member.user_id)
 
 
 async def test_copy_takes_the_visibility_of_its_folder(field, analyst, folder, private_folder):
     asset = await create_asset(private_folder)
-    copy_id = generate_id()
 
-    await field.post(f"/assets/{asset.id}/copies", json={"id": copy_id, "folderId": str(folder.id)})
+    copy_id = await copy_asset(field, asset.id, folder)
 
     assert await analyst.list_values("/assets", "id") == [copy_id]

@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.factories import create_asset
+from tests.support.library import move_asset
 
 
 @pytest.fixture
@@ -40,7 +41,7 @@ async def test_edit_by_another_member_is_listed_beside_the_original(analyst, fol
 async def test_versions_move_together(field, folder, private_folder, original_id):
     version_id = await field.upload_file(folder, b"edit", versionOf=original_id)
 
-    await field.patch(f"/assets/{version_id}", json={"folderId": str(private_folder.id)})
+    await move_asset(field, version_id, private_folder)
 
     folder_ids = await field.list_values(f"/assets/{original_id}/versions", "folderId")
     assert folder_ids == [str(private_folder.id)] * 2

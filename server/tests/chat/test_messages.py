@@ -5,6 +5,7 @@ from fieldroom.core.limits import MAX_MESSAGE_LENGTH
 from tests.support.chat import post_message
 from tests.support.clients import generate_id, get_problem
 from tests.support.factories import create_asset, list_logged_actions, select_values
+from tests.support.library import move_asset
 
 
 @pytest.fixture
@@ -135,7 +136,7 @@ async def test_asset_made_private_leaves_the_cards_of_others(
     asset_id = str((await create_asset(folder)).id)
     await post_message(field, group_id, "", assetId=asset_id)
 
-    await field.patch(f"/assets/{asset_id}", json={"folderId": str(private_folder.id)})
+    await move_asset(field, asset_id, private_folder)
 
     assert await field.list_values(messages_path, "assetId") == [asset_id]
     assert await analyst.list_values(messages_path, "assetId") == [None]

@@ -7,6 +7,7 @@ from fieldroom.core.limits import MAX_JSON_BODY_BYTES
 from fieldroom.core.pagination import encode_cursor
 from tests.support.clients import generate_id, get_problem
 from tests.support.factories import create_folder
+from tests.support.library import post_folder
 
 
 async def test_health_names_the_product_and_api_version(anonymous):
@@ -36,12 +37,12 @@ async def test_failed_commit_is_not_reported_as_success(field, monkeypatch):
     async def fail_commit(_session):
         raise ConnectionError
 
+    # The first use of an access token commits too, before the route runs.
     await field.get("/me")
-    monkeypatch.setattr(AsyncSession, "commit", fail_commit)
-    response = await field.post(
-        "/folders", json={"id": generate_id(), "name": "Site", "visibility": "shared"}
-    )
-    monkeypatch.undo()
+
+    with monkeypatch.context() as patch:
+        patch.setattr(AsyncSession, "commit", fail_commit)
+        response = await post_folder(field)
 
     assert response.is_server_error
 

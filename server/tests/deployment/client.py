@@ -5,7 +5,8 @@ import httpx2
 from authlib.oauth2.rfc7636 import create_s256_code_challenge
 from websockets.asyncio.client import connect
 
-from tests.support.clients import ApiClient, generate_id
+from tests.support.clients import ApiClient
+from tests.support.library import post_folder
 from tests.support.processes import wait_until
 from tests.support.sockets import EventSocket
 
@@ -14,7 +15,7 @@ class DeploymentClient(ApiClient):
     """A client that knows only the public URL, and never touches the database."""
 
     def __init__(self, public_url, ssl_context):
-        super().__init__(base_url=public_url, verify=ssl_context, timeout=30)
+        super().__init__(base_url=public_url, verify=ssl_context)
         self.public_url = public_url
         self.ssl_context = ssl_context
 
@@ -37,8 +38,7 @@ class DeploymentClient(ApiClient):
         [self.headers["X-Org-Id"]] = await self.list_values("/orgs", "id")
 
     async def create_folder(self):
-        body = {"id": generate_id(), "name": "Site", "visibility": "shared"}
-        response = await self.post("/folders", json=body)
+        response = await post_folder(self)
         return SimpleNamespace(**response.raise_for_status().json())
 
     async def wait_for_asset_field(self, asset_id, name):

@@ -7,7 +7,7 @@ from random import Random
 from fieldroom.core.limits import MIB
 from tests.support.media import generate_video
 from tests.support.mediamtx import publish_media
-from tests.support.rooms import create_session, create_stream
+from tests.support.rooms import create_canvas_token, create_session, create_stream
 from tests.support.signalling import send_offer
 from tests.support.videos import list_playlist_urls
 
@@ -91,9 +91,7 @@ async def test_canvas_page_and_its_files_are_served(client):
 
 
 async def test_canvas_socket_relays_pointers(client):
-    session_path = f"/sessions/{(await create_session(client))['id']}"
-    await client.post(f"{session_path}/start")
-    token = (await client.post(f"{session_path}/canvas-token")).json()["token"]
+    token = await create_canvas_token(client, await create_session(client))
 
     async with client.connect_socket("/canvas/ws") as socket:
         await socket.send_event("canvas.auth", token=token)

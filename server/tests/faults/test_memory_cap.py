@@ -10,13 +10,13 @@ from websockets.frames import CloseCode
 
 from fieldroom.core import limits
 from tests.support.chat import post_message
-from tests.support.clients import generate_id, get_problem
-from tests.support.cluster import connect_to_worker
+from tests.support.clients import get_problem
 from tests.support.media import encode_image
 from tests.support.processes import wait_until
 from tests.support.rooms import post_stream
 from tests.support.scene import create_scene
 from tests.support.services import FIELDROOM_COMMAND, ApiService, Service
+from tests.support.tags import post_attribute
 
 MEMORY_CAP_BYTES = 512 * limits.MIB
 CAPPED_COMMAND = ("prlimit", f"--data={MEMORY_CAP_BYTES}", *FIELDROOM_COMMAND)
@@ -97,18 +97,18 @@ async def test_streamed_chunk_is_refused(client, folder):
     assert get_problem(response) == (413, "body_too_large")
 
 
-async def test_oversized_frame_closes_the_socket(client, api):
-    async with connect_to_worker(client, api.address) as socket:
-        with suppress(ConnectionClosed):
-            await socket.send("x" * (limits.MAX_SOCKET_FRAME_BYTES + 1))
+async def test_oversized_frame_closes_the_socket(client, open_socket):
+    socket = await open_socket(client)
 
-        assert await socket.wait_for_close_code() == CloseCode.MESSAGE_TOO_BIG
+    with suppress(ConnectionClosed):
+        await socket.send("x" * (limits.MAX_SOCKET_FRAME_BYTES + 1))
+
+    assert await socket.wait_for_close_code() == CloseCode.MESSAGE_TOO_BIG
 
 
 async def test_attribute_over_the_count_limit_is_refused(client):
     for index in range(limits.MAX_ATTRIBUTES_PER_ORGANISATION + 1):
-        body = {"id": generate_id(), "name": f"Attribute {index}", "type": "text"}
-        response = await client.post("/attributes", json=body)
+        response = await post_attribute(client, name=f"Attribute {index}")
 
     assert get_problem(response) == (422, "too_many_attributes")
 

@@ -14,7 +14,7 @@ from tests.support.factories import create_folder, update_rows
 from tests.support.mediamtx import publish_media, run_media_server
 from tests.support.processes import wait_until
 from tests.support.recordings import list_colors, wait_for_parts
-from tests.support.rooms import create_session, create_stream
+from tests.support.rooms import create_live_session, create_stream
 from tests.support.services import FIELDROOM_COMMAND, ApiService, Service
 from tests.support.tcp_proxy import TcpProxy
 
@@ -89,9 +89,8 @@ async def interrupt_service(service, workload):
 async def test_acknowledged_writes_survive_crashes_and_lost_connections(
     cluster, workload, finish_workload, host, tmp_path
 ):
-    session = await create_session(host)
+    session = await create_live_session(host)
     session_path = f"/sessions/{session['id']}"
-    (await host.post(f"{session_path}/start")).raise_for_status()
     (await host.post(f"{session_path}/recording")).raise_for_status()
     stream = await create_stream(host, session)
 

@@ -12,9 +12,9 @@ from PIL import Image
 from websockets import WebSocketException
 from websockets.asyncio.client import connect
 
-from fieldroom.core.clock import get_utc_now
 from tests.support.chat import post_message
 from tests.support.clients import generate_id
+from tests.support.locations import build_ping
 from tests.support.media import encode_image
 from tests.support.processes import wait_until
 from tests.support.sockets import EventSocket
@@ -122,11 +122,10 @@ class SimulatedMember:
         self.workload.message_ids_by_channel_id[self.channel_id].append(message_id)
 
     async def send_ping(self):
-        position = {"lat": self.random.uniform(50, 55), "lng": -2.5, "accuracyM": 5}
+        ping = build_ping(lat=self.random.uniform(50, 55))
         if self.socket:
             with suppress(WebSocketException):
-                at = get_utc_now().isoformat()
-                await self.socket.send_event("location.ping", at=at, **position)
+                await self.socket.send_event("location.ping", **ping)
 
     async def search_assets(self):
         response = await self.retry_request(lambda: self.client.get("/search?q=photo&limit=20"))

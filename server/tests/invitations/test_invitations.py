@@ -50,3 +50,9 @@ async def test_revoked_invitation_is_no_longer_listed(admin):
     await admin.delete(f"/invitations/{invitation['id']}")
 
     assert await admin.list_values("/invitations", "id") == []
+
+
+async def test_invited_user_who_has_signed_in_joins_at_once(admin, foreign_admin):
+    await post_invitation(admin, foreign_admin.member.user.verified_email, "host")
+
+    assert await foreign_admin.list_values("/orgs", "role") == ["host", "admin"]

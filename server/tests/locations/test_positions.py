@@ -9,13 +9,10 @@ from fieldroom.locations.models import Position
 from fieldroom.locations.tasks import delete_expired_positions
 from tests.support.clients import get_problem
 from tests.support.factories import select_values
+from tests.support.locations import build_ping
 from tests.support.locks import start_blocked_request
 from tests.support.members import remove_member
 from tests.support.rooms import create_stream
-
-
-def build_ping(lat=55.0, age=timedelta()):
-    return {"lat": lat, "lng": -4.0, "accuracyM": 5, "at": (get_utc_now() - age).isoformat()}
 
 
 @pytest.fixture

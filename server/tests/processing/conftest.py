@@ -1,7 +1,9 @@
+from functools import partial
+
 import pytest
 
 from fieldroom.core.jobs import Queue
-from tests.support.clients import generate_id
+from tests.support.library import post_clip
 from tests.support.videos import download_renditions, generate_numbered_video
 
 
@@ -52,11 +54,7 @@ def transcode_video(field, anonymous, upload_video, job_queue, tmp_path):
 
 @pytest.fixture
 def request_clip(field):
-    def post_clip(source_id, client=field, **fields):
-        body = {"id": generate_id(), "title": "Clip"} | fields
-        return client.post(f"/assets/{source_id}/clips", json=body)
-
-    return post_clip
+    return partial(post_clip, field)
 
 
 @pytest.fixture

@@ -3,11 +3,9 @@ import random
 import pytest
 
 from fieldroom.activity.models import Action
-from fieldroom.assets.models import Asset
-from fieldroom.core.database import open_transaction
-from fieldroom.trash.purge import purge_assets
 from tests.support.clients import generate_id, get_problem
 from tests.support.factories import create_asset, list_logged_actions
+from tests.support.library import move_asset, post_clip, purge_asset
 from tests.support.media import generate_video, read_top_left_color, run_ffmpeg
 from tests.support.videos import (
     VARIABLE_RATE,
@@ -130,11 +128,11 @@ async def test_photo_cannot_be_clipped(folder, request_clip):
 
 
 async def test_private_video_of_another_member_cannot_be_clipped(
-    field, analyst, private_folder, numbered_video_id, request_clip
+    field, analyst, private_folder, numbered_video_id
 ):
-    await field.patch(f"/assets/{numbered_video_id}", json={"folderId": str(private_folder.id)})
+    await move_asset(field, numbered_video_id, private_folder)
 
-    response = await request_clip(numbered_video_id, client=analyst, inFrame=0, outFrame=1)
+    response = await post_clip(analyst, numbered_video_id, inFrame=0, outFrame=1)
 
     assert get_problem(response) == (404, "asset_not_found")
 
@@ -172,8 +170,7 @@ async def test_clip_fails_when_its_source_is_purged_first(
     field, numbered_video_id, request_clip, job_queue
 ):
     clip = (await request_clip(numbered_video_id, inFrame=0, outFrame=1)).json()
-    async with open_transaction() as db:
-        await purge_assets(db, Asset.id == numbered_video_id)
+    await purge_asset(numbered_video_id)
 
     await job_queue.run_jobs()
 

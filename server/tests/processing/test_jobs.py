@@ -9,7 +9,6 @@ from uuid import uuid4
 import pytest
 
 from fieldroom.assets.models import Asset
-from fieldroom.core.database import open_transaction
 from fieldroom.core.jobs import Queue
 from fieldroom.processing import leases
 from fieldroom.processing.leases import MAX_ATTEMPTS, acquire_lease
@@ -19,9 +18,8 @@ from fieldroom.processing.tasks import (
     delete_jobs_of_purged_files,
     requeue_stalled_processing,
 )
-from fieldroom.trash.purge import purge_assets
-from tests.support.clients import generate_id
 from tests.support.factories import select_values
+from tests.support.library import copy_asset, purge_asset
 from tests.support.processes import wait_until
 
 ANALYSIS_FUNCTION = "fieldroom.processing.tasks.analyse_asset"
@@ -126,20 +124,18 @@ async def test_copy_of_an_unfinished_video_becomes_playable(
 ):
     for queue in finished_queues:
         await job_queue.run_jobs(queue)
-    body = {"id": generate_id(), "folderId": str(folder.id)}
-    await field.post(f"/assets/{numbered_video_id}/copies", json=body)
+    copy_id = await copy_asset(field, numbered_video_id, folder)
 
     await job_queue.run_jobs()
 
-    copy = await field.get_json(f"/assets/{body['id']}")
+    copy = await field.get_json(f"/assets/{copy_id}")
     assert (copy["processingState"], copy["frameCount"]) == ("done", 90)
     assert (await field.get(copy["playbackUrl"])).status_code == 200
 
 
 async def test_job_of_a_purged_file_is_deleted(numbered_video_id, job_queue):
     await job_queue.run_jobs(Queue.THUMBNAILS)
-    async with open_transaction() as db:
-        await purge_assets(db, Asset.id == numbered_video_id)
+    await purge_asset(numbered_video_id)
 
     await delete_jobs_of_purged_files.run()
 

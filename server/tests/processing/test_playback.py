@@ -5,6 +5,7 @@ import pytest
 from fieldroom.core.settings import get_settings
 from fieldroom.playback.tokens import PlaybackToken
 from tests.support.clients import get_problem
+from tests.support.library import move_asset
 from tests.support.videos import (
     VARIABLE_RATE,
     VARIABLE_RATE_SECONDS,
@@ -72,7 +73,7 @@ async def test_issued_url_stops_working_when_the_asset_becomes_private(
     await job_queue.run_jobs()
     sources = await analyst.get_json(f"/assets/{numbered_video_id}/playback")
 
-    await field.patch(f"/assets/{numbered_video_id}", json={"folderId": str(private_folder.id)})
+    await move_asset(field, numbered_video_id, private_folder)
 
     assert get_problem(await anonymous.get(sources[url_key])) == (404, "asset_not_found")
 

@@ -6,16 +6,39 @@ import pytest
 from fieldroom.realtime.schemas import CloseCode
 from tests.support.chat import create_channel, post_message
 from tests.support.clients import generate_id
-from tests.support.cluster import connect_to_worker, run_cluster
+from tests.support.processes import find_free_address
+from tests.support.services import ApiService, Service
+from tests.support.sockets import connect_socket
 
 CONNECTIONS_PER_CLIENT = 4
 MESSAGES_PER_CONNECTION = 5
 
 
 @pytest.fixture(scope="module")
-async def cluster(tmp_path_factory):
-    async with run_cluster(tmp_path_factory.mktemp("redis"), worker_count=2) as running_cluster:
-        yield running_cluster
+def redis_address():
+    return find_free_address()
+
+
+@pytest.fixture(scope="module")
+async def redis_server(redis_address, tmp_path_factory):
+    """A Redis of this module's own, which a test may restart."""
+    host, port = redis_address.split(":")
+    command = ["redis-server", "--bind", host, "--port", port, "--save", ""]
+    async with Service(*command, directory=tmp_path_factory.mktemp("redis")) as service:
+        yield service
+
+
+@pytest.fixture(scope="module")
+async def worker_urls(redis_server, redis_address):
+    variables = {"REDIS_URL": f"redis://{redis_address}"}
+    async with ApiService(variables=variables) as first, ApiService(variables=variables) as second:
+        yield [first.url, second.url]
+
+
+def connect_to_worker(client, url):
+    """Open a socket to the worker at `url`, and direct the requests of `client` to it."""
+    client.base_url = url
+    return connect_socket(client)
 
 
 class ChatParticipant:
@@ -45,42 +68,41 @@ class ChatParticipant:
         for message in (await self.client.get_json(path, since=since, limit=200))["items"]:
             self.add_message(message)
 
-    async def exchange_messages(self, addresses, expected_count):
+    async def exchange_messages(self, urls, expected_count):
         for _ in range(CONNECTIONS_PER_CLIENT):
             self.sent_ids += [generate_id() for _ in range(MESSAGES_PER_CONNECTION)]
-            async with connect_to_worker(self.client, next(addresses)) as socket:
+            async with connect_to_worker(self.client, next(urls)) as socket:
                 await self.fetch_missed_messages()
                 await self.send_unconfirmed_messages(socket)
                 self.add_message((await socket.receive_event("chat.message"))["message"])
                 socket.transport.abort()
-        async with connect_to_worker(self.client, next(addresses)) as socket:
+        async with connect_to_worker(self.client, next(urls)) as socket:
             await self.send_unconfirmed_messages(socket)
             await self.fetch_missed_messages()
             while len(self.ids_by_sequence) < expected_count:
                 self.add_message((await socket.receive_event("chat.message"))["message"])
 
 
-async def test_event_reaches_a_socket_on_another_worker(cluster, host, field):
+async def test_event_reaches_a_socket_on_another_worker(worker_urls, host, field):
     channel_id = await create_channel(host, "broadcast")
-    first_address, second_address = cluster.worker_addresses
-    host.base_url = f"http://{first_address}"
+    host.base_url, field.base_url = worker_urls
 
-    async with connect_to_worker(field, second_address) as socket:
+    async with connect_socket(field) as socket:
         await post_message(host, channel_id, "Storm")
 
         assert (await socket.receive_event("chat.message"))["message"]["body"] == "Storm"
 
 
 async def test_concurrent_senders_with_reconnects_get_each_message_once_in_one_order(
-    cluster, field, analyst, host, admin
+    worker_urls, field, analyst, host, admin
 ):
     channel_id = await create_channel(field, "group", analyst, host, admin)
     participants = [ChatParticipant(client, channel_id) for client in (field, analyst, host, admin)]
     expected_count = len(participants) * CONNECTIONS_PER_CLIENT * MESSAGES_PER_CONNECTION
-    addresses = cycle(cluster.worker_addresses)
+    urls = cycle(worker_urls)
 
     await asyncio.gather(
-        *(participant.exchange_messages(addresses, expected_count) for participant in participants)
+        *(participant.exchange_messages(urls, expected_count) for participant in participants)
     )
 
     sent_ids = [message_id for participant in participants for message_id in participant.sent_ids]
@@ -90,17 +112,18 @@ async def test_concurrent_senders_with_reconnects_get_each_message_once_in_one_o
     assert all(participant.ids_by_sequence == history for participant in participants)
 
 
-async def test_client_catches_up_and_resumes_after_a_redis_restart(cluster, host, field):
+async def test_client_catches_up_and_resumes_after_a_redis_restart(
+    redis_server, worker_urls, host, field
+):
     channel_id = await create_channel(host, "broadcast")
-    first_address, second_address = cluster.worker_addresses
-    host.base_url = f"http://{first_address}"
+    host.base_url, field.base_url = worker_urls
 
-    async with connect_to_worker(field, second_address) as socket:
-        await cluster.kill_redis()
+    async with connect_socket(field) as socket:
+        await redis_server.kill()
         await post_message(host, channel_id, "During")
         close_code = await socket.wait_for_close_code()
-    await cluster.start_redis()
-    async with connect_to_worker(field, second_address) as socket:
+    await redis_server.start()
+    async with connect_socket(field) as socket:
         missed = await field.list_values(f"/channels/{channel_id}/messages", "body", since=0)
         await post_message(host, channel_id, "After")
         live = await socket.receive_event("chat.message")

@@ -1,14 +1,12 @@
 import pytest
 
 from tests.support.mediamtx import run_media_server
-from tests.support.rooms import create_session
+from tests.support.rooms import create_live_session
 
 
 @pytest.fixture
 async def session(host):
-    """A live session."""
-    session_id = (await create_session(host))["id"]
-    return (await host.post(f"/sessions/{session_id}/start")).json()
+    return await create_live_session(host)
 
 
 @pytest.fixture

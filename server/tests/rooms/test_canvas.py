@@ -1,18 +1,17 @@
-import httpx2
 import pytest
-from websockets.asyncio.client import connect
 
 from fieldroom.canvas import service
-from tests.support.clients import generate_id, get_problem
+from tests.support.clients import ApiClient, generate_id, get_problem
 from tests.support.factories import create_asset
+from tests.support.library import move_asset
 from tests.support.media import encode_image
-from tests.support.rooms import create_session, share_asset
-from tests.support.sockets import EventSocket
+from tests.support.rooms import create_canvas_token, create_session, share_asset
+from tests.support.sockets import connect_raw_socket
 
 STROKE = {"kind": "pen", "color": "#FF9191", "size": 4, "points": [[0, 0], [10, 10]]}
 
 
-class CanvasClient(httpx2.AsyncClient):
+class CanvasClient(ApiClient):
     def __init__(self, api_url, token):
         self.token = token
         super().__init__(base_url=api_url, headers={"Authorization": f"Bearer {token}"})
@@ -29,23 +28,22 @@ class CanvasClient(httpx2.AsyncClient):
         return await self.patch(f"/canvas/elements/{element_id}", json={"isErased": is_erased})
 
     async def list_element_ids(self):
-        return [item["id"] for item in (await self.get("/canvas/elements")).json()["items"]]
+        return await self.list_values("/canvas/elements", "id")
 
 
 @pytest.fixture
 def open_canvas(api_url, exit_stack, session):
     async def open_client(client, session=session):
-        token = (await client.post(f"/sessions/{session['id']}/canvas-token")).json()["token"]
+        token = await create_canvas_token(client, session)
         return await exit_stack.enter_async_context(CanvasClient(api_url, token))
 
     return open_client
 
 
 @pytest.fixture
-def open_canvas_socket(api_url, exit_stack):
+def open_canvas_socket(exit_stack):
     async def open_socket(canvas):
-        url = f"{api_url.replace('http', 'ws')}/canvas/ws"
-        socket = await exit_stack.enter_async_context(connect(url, create_connection=EventSocket))
+        socket = await exit_stack.enter_async_context(connect_raw_socket(canvas, "/canvas/ws"))
         await socket.send_event("canvas.auth", token=canvas.token)
         await socket.receive_event("ready")
         return socket
@@ -135,7 +133,7 @@ async def placed_asset_id(canvas, field, folder, session_path, job_queue):
 async def test_asset_moved_to_a_private_folder_leaves_the_canvas(
     canvas, field, private_folder, placed_asset_id
 ):
-    await field.patch(f"/assets/{placed_asset_id}", json={"folderId": str(private_folder.id)})
+    await move_asset(field, placed_asset_id, private_folder)
 
     assert await canvas.list_element_ids() == []
     assert (await canvas.get(f"/canvas/images/{placed_asset_id}")).status_code == 404

@@ -2,7 +2,6 @@ import asyncio
 import json
 import subprocess
 from unittest.mock import Mock
-from urllib.parse import urljoin
 from uuid import uuid4
 
 import pytest
@@ -10,15 +9,12 @@ import pytest
 from fieldroom.streams.mediamtx import get_password
 from fieldroom.streams.tasks import delete_abandoned_segments
 from fieldroom.streams.transcoder import create_transcoder_lease, locate_hls_directory
-from tests.support.mediamtx import publish_media, wait_until
+from tests.support.mediamtx import publish_media
+from tests.support.processes import wait_until
 from tests.support.rooms import create_stream
+from tests.support.videos import list_playlist_urls
 
 VIDEO_RENDITIONS = [[("h264", 1280), ("aac", None)], [("h264", 480), ("aac", None)]]
-
-
-async def list_playlist_urls(client, url):
-    playlist = (await client.get(url, timeout=30)).raise_for_status().text
-    return [urljoin(url, line) for line in playlist.splitlines() if not line.startswith("#")]
 
 
 def describe_segment(segment):

@@ -6,6 +6,7 @@ from fieldroom.organisations.permissions import Role
 from fieldroom.sessions.tasks import expire_participants
 from tests.support.clients import get_problem
 from tests.support.factories import create_asset, list_logged_actions
+from tests.support.library import move_asset
 from tests.support.rooms import create_session, create_stream, post_session, share_asset
 
 
@@ -124,7 +125,7 @@ async def test_asset_moved_to_a_private_folder_leaves_the_session(
     asset = await create_asset(folder, has_preview=True)
     await share_asset(field, session_path, asset.id)
 
-    await field.patch(f"/assets/{asset.id}", json={"folderId": str(private_folder.id)})
+    await move_asset(field, asset.id, private_folder)
 
     assert await analyst.list_values(f"{session_path}/shared-items", "assetId") == []
     assert await analyst.list_values("/sessions", "coverAssetId") == [None]

@@ -2,17 +2,17 @@ import asyncio
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import delete
 
-from fieldroom.core.database import open_transaction
+from fieldroom.core.limits import MAX_STREAMS_PER_SESSION
 from fieldroom.core.settings import get_settings
-from fieldroom.organisations.models import Member
 from fieldroom.streams import mediamtx
 from fieldroom.streams.sdp import remove_candidates
 from fieldroom.streams.tasks import monitor_streams
 from tests.support.clients import get_problem
 from tests.support.factories import list_logged_actions
-from tests.support.mediamtx import publish_media, wait_until
+from tests.support.mediamtx import publish_media
+from tests.support.members import remove_member
+from tests.support.processes import wait_until
 from tests.support.rooms import create_session, create_stream, post_stream, send_stream_ping
 from tests.support.signalling import OFFER, send_offer
 
@@ -20,11 +20,6 @@ from tests.support.signalling import OFFER, send_offer
 async def poll_stream(client, stream):
     await monitor_streams.run()
     return await client.get_json(f"/streams/{stream['id']}")
-
-
-async def remove_member(client):
-    async with open_transaction() as db:
-        await db.execute(delete(Member).filter_by(user_id=client.member.user_id))
 
 
 @pytest.fixture
@@ -48,7 +43,9 @@ async def test_urls_keep_the_sub_path_of_the_server(field, session_path, monkeyp
 
 
 async def test_concurrent_streams_stop_at_the_limit(field, session):
-    responses = await asyncio.gather(*(post_stream(field, session) for _ in range(17)))
+    responses = await asyncio.gather(
+        *(post_stream(field, session) for _ in range(MAX_STREAMS_PER_SESSION + 1))
+    )
 
     refusals = [get_problem(response) for response in responses if response.is_error]
     assert refusals == [(409, "stream_limit_reached")]
@@ -81,11 +78,11 @@ async def test_only_members_may_watch(anonymous, foreign_admin, stream):
     assert (await send_offer(foreign_admin, stream["whepUrl"])).status_code == 404
 
 
-async def test_playback_url_stops_working_for_a_removed_member(analyst, anonymous, stream):
+async def test_playback_url_stops_working_for_a_removed_member(admin, analyst, anonymous, stream):
     url = (await analyst.get_json(f"/streams/{stream['id']}"))["playbackUrl"]
     (await anonymous.get(url)).raise_for_status()
 
-    await remove_member(analyst)
+    await remove_member(admin, analyst)
 
     assert get_problem(await anonymous.get(url)) == (404, "stream_not_found")
 
@@ -133,19 +130,19 @@ async def test_malformed_offer_is_refused(field, stream):
 
 
 @pytest.mark.usefixtures("media_server")
-async def test_removed_viewer_is_disconnected(field, analyst, stream):
+async def test_removed_viewer_is_disconnected(admin, field, analyst, stream):
     async with publish_media(stream):
         (await send_offer(analyst, stream["whepUrl"])).raise_for_status()
         watched = await poll_stream(field, stream)
 
-        await remove_member(analyst)
+        await remove_member(admin, analyst)
 
         assert (watched["viewerCount"], (await poll_stream(field, stream))["viewerCount"]) == (1, 0)
         assert await mediamtx.list_peer_connections() == []
 
 
-async def test_stream_of_a_removed_member_ends(field, host, stream):
-    await remove_member(field)
+async def test_stream_of_a_removed_member_ends(admin, field, host, stream):
+    await remove_member(admin, field)
 
     assert (await poll_stream(host, stream))["state"] == "stopped"
 

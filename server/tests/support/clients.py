@@ -6,9 +6,13 @@ import httpx2
 from fieldroom.auth.tokens import create_token_family
 from fieldroom.core.database import open_transaction
 from fieldroom.core.settings import get_settings
+from tests.support.processes import WAIT_TIMEOUT_SECONDS
 
 
 class ApiClient(httpx2.AsyncClient):
+    def __init__(self, **options):
+        super().__init__(timeout=WAIT_TIMEOUT_SECONDS, **options)
+
     async def get_json(self, path, **params):
         return (await self.get(path, params=params)).raise_for_status().json()
 

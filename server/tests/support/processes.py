@@ -2,6 +2,7 @@ import asyncio
 import socket
 from contextlib import suppress
 
+# Only a failing test waits this long, so it is far above what a slow machine needs.
 WAIT_TIMEOUT_SECONDS = 60
 
 

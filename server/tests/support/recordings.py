@@ -1,8 +1,7 @@
-import subprocess
-
 from fieldroom.core.settings import get_settings
 from fieldroom.recordings.rendering import list_parts
 from tests.support.processes import wait_until
+from tests.support.videos import decode_media
 
 COLOR_NAMES = ["red", "green", "blue"]
 
@@ -17,7 +16,8 @@ async def wait_for_parts(stream, part_count=1):
 
 def list_colors(path, crop="iw:ih"):
     """Return the primary colours that fill the area `crop`, in order of appearance."""
-    output_arguments = ["-vf", f"crop={crop},scale=1:1", "-pix_fmt", "rgb24", "-f", "rawvideo", "-"]
-    data = subprocess.check_output(["ffmpeg", "-v", "error", "-i", path, *output_arguments])
+    data = decode_media(
+        path, "-vf", f"crop={crop},scale=1:1", "-pix_fmt", "rgb24", "-f", "rawvideo"
+    )
     names = [COLOR_NAMES[index % 3] for index, value in enumerate(data) if value > 200]
     return list(dict.fromkeys(names))

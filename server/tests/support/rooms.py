@@ -1,5 +1,6 @@
 from fieldroom.core.clock import get_utc_now
 from tests.support.clients import generate_id
+from tests.support.locations import build_ping
 
 
 async def post_session(host, **fields):
@@ -9,6 +10,16 @@ async def post_session(host, **fields):
 
 async def create_session(host, **fields):
     return (await post_session(host, **fields)).raise_for_status().json()
+
+
+async def create_live_session(host):
+    session_id = (await create_session(host))["id"]
+    return (await host.post(f"/sessions/{session_id}/start")).raise_for_status().json()
+
+
+async def create_canvas_token(client, session):
+    response = await client.post(f"/sessions/{session['id']}/canvas-token")
+    return response.raise_for_status().json()["token"]
 
 
 async def post_stream(client, session=None, **fields):
@@ -26,7 +37,6 @@ async def share_asset(client, session_path, asset_id):
 
 async def send_stream_ping(socket, stream, lat=54.5):
     """Return the event that answers the ping."""
-    position = {"lat": lat, "lng": -2.5, "accuracyM": 5, "at": get_utc_now().isoformat()}
     await socket.drain_events()
-    await socket.send_event("location.ping", streamId=stream["id"], **position)
+    await socket.send_event("location.ping", streamId=stream["id"], **build_ping(lat))
     return await socket.receive_event()

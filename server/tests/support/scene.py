@@ -5,23 +5,24 @@ from types import SimpleNamespace
 from tests.support.chat import create_channel, post_channel, post_message
 from tests.support.clients import generate_id
 from tests.support.factories import create_asset, create_folder
+from tests.support.library import post_folder
 from tests.support.members import change_role, post_invitation, remove_member
 from tests.support.plan import post_event, post_task
 from tests.support.rooms import (
+    create_live_session,
     create_session,
     create_stream,
     post_session,
     post_stream,
     share_asset,
 )
-from tests.support.tags import create_attribute, set_tag
+from tests.support.tags import create_attribute, post_attribute, set_tag
 
 
 async def create_scene(owner, admin, colleague):
     """Create the content of `owner`. `admin` creates what needs a permission."""
     folder = await create_folder(owner.member)
-    session = await create_session(admin)
-    await admin.post(f"/sessions/{session['id']}/start")
+    session = await create_live_session(admin)
     channel_id = await create_channel(owner, "group", colleague)
     return SimpleNamespace(
         colleague=colleague,
@@ -68,9 +69,7 @@ ACTIONS = {
     "rename asset": define_request("PATCH", "/assets/{asset_id}", title="Pier"),
     "move asset": define_request("PATCH", "/assets/{asset_id}", folderId="{private_folder.id}"),
     "delete asset": define_request("DELETE", "/assets/{asset_id}"),
-    "create folder": define_request(
-        "POST", "/folders", id="{new_id}", name="Yard", visibility="shared"
-    ),
+    "create folder": lambda client, _scene: post_folder(client),
     "rename folder": define_request("PATCH", "/folders/{folder_id}", name="Yard"),
     "move folder": define_request("PATCH", "/folders/{folder_id}", parentId="{private_folder.id}"),
     "share folder": define_request("PATCH", "/folders/{private_folder.id}", visibility="shared"),
@@ -101,9 +100,7 @@ ACTIONS = {
     "assign task": lambda client, scene: post_task(client, scene.colleague),
     "set task status": define_request("PATCH", "/tasks/{task_id}", status="done"),
     "delete task": define_request("DELETE", "/tasks/{task_id}"),
-    "create attribute": define_request(
-        "POST", "/attributes", id="{new_id}", name="Part", type="text"
-    ),
+    "create attribute": lambda client, _scene: post_attribute(client),
     "rename attribute": define_request("PATCH", "/attributes/{attribute_id}", name="Urgency"),
     "delete attribute": define_request("DELETE", "/attributes/{attribute_id}"),
     "invite member": lambda client, _scene: post_invitation(client),

@@ -6,9 +6,7 @@ from uuid import uuid4
 from websockets.asyncio.client import ClientConnection, connect
 
 from fieldroom.core.events import Audience, ServerEvent, publish_event
-from fieldroom.core.settings import get_settings
-
-RECEIVE_TIMEOUT_SECONDS = 10
+from tests.support.processes import WAIT_TIMEOUT_SECONDS
 
 
 class EventSocket(ClientConnection):
@@ -19,7 +17,7 @@ class EventSocket(ClientConnection):
 
     async def receive_event(self, event_type=None):
         """Return the next event, skipping those that are not of `event_type`."""
-        async with asyncio.timeout(RECEIVE_TIMEOUT_SECONDS):
+        async with asyncio.timeout(WAIT_TIMEOUT_SECONDS):
             while True:
                 event = json.loads(await self.recv())
                 if event_type in (None, event["type"]):
@@ -35,18 +33,19 @@ class EventSocket(ClientConnection):
         return [event for event in events if not event["type"].startswith("marker.")]
 
     async def wait_for_close_code(self):
-        await asyncio.wait_for(self.wait_closed(), RECEIVE_TIMEOUT_SECONDS)
+        await asyncio.wait_for(self.wait_closed(), WAIT_TIMEOUT_SECONDS)
         return self.close_code
 
 
-def connect_raw_socket(headers=None):
-    url = get_settings().build_public_url("/ws").replace("http", "ws", 1)
+def connect_raw_socket(client, path="/ws", headers=None):
+    """Connect to the API process at the `base_url` of `client`."""
+    url = str(client.base_url.copy_with(scheme="ws", path=path))
     return connect(url, additional_headers=headers, create_connection=EventSocket, max_queue=None)
 
 
 @asynccontextmanager
 async def connect_socket(client):
-    async with connect_raw_socket(client.auth_headers) as socket:
+    async with connect_raw_socket(client, headers=client.auth_headers) as socket:
         socket.org_id = client.member.org_id
         await socket.receive_event("ready")
         yield socket

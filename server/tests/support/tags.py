@@ -1,16 +1,16 @@
 from tests.support.clients import generate_id
 
 
-async def create_attribute(admin, name="Priority", attribute_type="choice", choices=None):
+def post_attribute(client, **fields):
+    defaults = {"id": generate_id(), "name": "Part", "type": "text"}
+    return client.post("/attributes", json=defaults | fields)
+
+
+async def create_attribute(admin, name="Priority", attribute_type="choice"):
     """Return the id of a new attribute, by default Priority with Low, Medium and High."""
-    default_choices = ["Low", "Medium", "High"] if attribute_type == "choice" else []
-    body = {
-        "id": generate_id(),
-        "name": name,
-        "type": attribute_type,
-        "choices": choices or default_choices,
-    }
-    return (await admin.post("/attributes", json=body)).raise_for_status().json()["id"]
+    choices = ["Low", "Medium", "High"] if attribute_type == "choice" else []
+    response = await post_attribute(admin, name=name, type=attribute_type, choices=choices)
+    return response.raise_for_status().json()["id"]
 
 
 def set_tag(client, asset_id, attribute_id, value):

@@ -1,9 +1,9 @@
 import pytest
 
 from fieldroom.tags import attributes
-from tests.support.clients import generate_id, get_problem
+from tests.support.clients import get_problem
 from tests.support.factories import create_asset
-from tests.support.tags import create_attribute, set_tag
+from tests.support.tags import create_attribute, post_attribute, set_tag
 
 
 @pytest.fixture
@@ -15,13 +15,7 @@ async def priority(admin, folder):
     return attribute_id
 
 
-def post_attribute(client, **fields):
-    return client.post(
-        "/attributes", json={"id": generate_id(), "name": "Part", "type": "text"} | fields
-    )
-
-
-async def test_only_an_admin_creates_an_attribute(host):
+async def test_host_cannot_create_an_attribute(host):
     assert get_problem(await post_attribute(host)) == (403, "permission_denied")
 
 

@@ -2,8 +2,9 @@ import asyncio
 
 import pytest
 
-from tests.support.clients import generate_id, get_problem
+from tests.support.clients import get_problem
 from tests.support.factories import create_asset, list_logged_actions
+from tests.support.library import copy_asset
 from tests.support.tags import create_attribute, set_tag
 
 
@@ -114,8 +115,7 @@ async def test_version_inherits_the_tags(field, folder, asset, priority):
 
 async def test_copy_inherits_the_tags(field, folder, asset, priority):
     await set_tag(field, asset.id, priority, "High")
-    copy_id = generate_id()
 
-    await field.post(f"/assets/{asset.id}/copies", json={"id": copy_id, "folderId": str(folder.id)})
+    copy_id = await copy_asset(field, asset.id, folder)
 
     assert await list_tag_values(field, copy_id) == ["High"]

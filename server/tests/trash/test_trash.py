@@ -2,8 +2,9 @@ from fieldroom.assets.models import Asset
 from fieldroom.core.storage import locate_asset_files
 from fieldroom.folders.models import Folder
 from fieldroom.trash.tasks import TRASH_RETENTION, purge_trash
-from tests.support.clients import generate_id, get_problem
+from tests.support.clients import get_problem
 from tests.support.factories import create_asset, create_folder, list_logged_actions, select_values
+from tests.support.library import copy_asset
 
 
 async def test_deleted_asset_moves_from_the_list_to_the_trash(field, folder):
@@ -117,9 +118,7 @@ async def test_purge_removes_expired_rows_and_files(field, folder, advance_clock
 
 async def test_purge_keeps_the_file_of_a_copy(field, folder, advance_clock):
     asset_id = await field.upload_file(folder, b"data")
-    await field.post(
-        f"/assets/{asset_id}/copies", json={"id": generate_id(), "folderId": str(folder.id)}
-    )
+    await copy_asset(field, asset_id, folder)
     await field.delete(f"/assets/{asset_id}")
     advance_clock(TRASH_RETENTION)
 
