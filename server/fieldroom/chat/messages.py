@@ -5,6 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldroom.activity.models import Action
 from fieldroom.activity.service import record_activity
+from fieldroom.assets.models import Asset
 from fieldroom.assets.queries import get_uploaded_asset
 from fieldroom.chat.access import is_readable_by, load_channel_audience
 from fieldroom.chat.models import Channel, ChannelType, Message
@@ -31,10 +32,11 @@ async def allocate_sequence(db: AsyncSession, member: Member, channel_id: UUID) 
     return channel
 
 
-async def require_shared_asset(db: AsyncSession, member: Member, asset_id: UUID) -> None:
+async def get_shared_asset(db: AsyncSession, member: Member, asset_id: UUID) -> Asset:
     asset = await get_uploaded_asset(db, member, asset_id)
     if asset.visibility is Visibility.PRIVATE:
         raise InvalidInputError("asset_not_shared", f"Asset {asset_id} is in a private folder.")
+    return asset
 
 
 async def send_message(
@@ -44,7 +46,7 @@ async def send_message(
     if channel.type is ChannelType.BROADCAST:
         member.require_permission(Permission.POST_BROADCASTS)
     if request.asset_id is not None:
-        await require_shared_asset(db, member, request.asset_id)
+        await get_shared_asset(db, member, request.asset_id)
     message = Message(
         id=request.id,
         org_id=member.org_id,

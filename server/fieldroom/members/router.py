@@ -3,17 +3,12 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from fieldroom.core.database import Database
-from fieldroom.core.schemas import ApiModel
 from fieldroom.members import service
+from fieldroom.members.schemas import RoleUpdate
 from fieldroom.organisations.dependencies import CurrentMember
-from fieldroom.organisations.permissions import Role
 from fieldroom.organisations.schemas import MemberRead
 
 router = APIRouter(prefix="/members/{user_id}", tags=["members"])
-
-
-class RoleUpdate(ApiModel):
-    role: Role
 
 
 @router.patch("")

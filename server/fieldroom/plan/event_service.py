@@ -11,7 +11,7 @@ from fieldroom.organisations.models import Member
 from fieldroom.organisations.permissions import Permission
 from fieldroom.plan.models import Event
 from fieldroom.plan.schemas import EventCreate, EventUpdate, EventUpdated
-from fieldroom.sessions.models import Session
+from fieldroom.sessions.queries import get_visible_session
 
 
 async def create_event(db: AsyncSession, member: Member, request: EventCreate) -> Event:
@@ -61,10 +61,8 @@ async def lock_own_event(db: AsyncSession, member: Member, event_id: UUID) -> Ev
 
 
 async def check_session(db: AsyncSession, member: Member, session_id: UUID | None) -> None:
-    if session_id and not await db.scalar(
-        select(Session.id).filter_by(id=session_id, org_id=member.org_id)
-    ):
-        raise NotFoundError("session", session_id)
+    if session_id is not None:
+        await get_visible_session(db, member, session_id)
 
 
 def check_duration(event: Event) -> None:

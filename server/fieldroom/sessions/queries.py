@@ -11,6 +11,7 @@ from fieldroom.folders.visibility import is_visible_to
 from fieldroom.organisations.models import Member
 from fieldroom.recordings.models import Recording, RecordingState
 from fieldroom.sessions.models import Session, SessionState, SharedItem
+from fieldroom.sessions.schemas import SessionRead
 from fieldroom.streams.models import Stream
 
 
@@ -72,3 +73,10 @@ def select_session_summaries(member: Member) -> Select[Session]:
         )
         .execution_options(populate_existing=True)
     )
+
+
+async def get_session_summary(db: AsyncSession, member: Member, session_id: UUID) -> SessionRead:
+    session = await db.scalar(select_session_summaries(member).where(Session.id == session_id))
+    if session is None:
+        raise NotFoundError("session", session_id)
+    return SessionRead.model_validate(session)

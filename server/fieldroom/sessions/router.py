@@ -12,7 +12,12 @@ from fieldroom.organisations.idempotency import find_created_row
 from fieldroom.sessions import service, sharing
 from fieldroom.sessions.dependencies import HostedSession, VisibleSession
 from fieldroom.sessions.models import Session, SessionState, SharedItem
-from fieldroom.sessions.queries import lock_session, select_session_summaries, select_shared_items
+from fieldroom.sessions.queries import (
+    get_session_summary,
+    lock_session,
+    select_session_summaries,
+    select_shared_items,
+)
 from fieldroom.sessions.schemas import (
     SessionCreate,
     SessionRead,
@@ -24,18 +29,13 @@ from fieldroom.sessions.schemas import (
 router = APIRouter(prefix="/sessions", tags=["sessions"])
 
 
-async def read_session(db: Database, member: CurrentMember, session_id: UUID) -> SessionRead:
-    statement = select_session_summaries(member).where(Session.id == session_id)
-    return SessionRead.model_validate(await db.scalar(statement))
-
-
 @router.post("", status_code=201)
 async def create_session(
     db: Database, member: CurrentMember, body: SessionCreate, response: Response
 ) -> SessionRead:
     if not await find_created_row(db, member, Session, body.id, response):
         await service.create_session(db, member, body)
-    return await read_session(db, member, body.id)
+    return await get_session_summary(db, member, body.id)
 
 
 @router.get("")
@@ -70,8 +70,8 @@ async def list_sessions(
 
 
 @router.get("/{session_id}")
-async def get_session(db: Database, member: CurrentMember, session: VisibleSession) -> SessionRead:
-    return await read_session(db, member, session.id)
+async def get_session(db: Database, member: CurrentMember, session_id: UUID) -> SessionRead:
+    return await get_session_summary(db, member, session_id)
 
 
 @router.patch("/{session_id}")
@@ -79,7 +79,7 @@ async def update_session(
     db: Database, member: CurrentMember, session: HostedSession, body: SessionUpdate
 ) -> SessionRead:
     await service.update_session(db, member, session, body)
-    return await read_session(db, member, session.id)
+    return await get_session_summary(db, member, session.id)
 
 
 @router.delete("/{session_id}", status_code=204)
@@ -91,14 +91,14 @@ async def cancel_session(db: Database, member: CurrentMember, session: HostedSes
 @router.post("/{session_id}/start")
 async def start_session(db: Database, member: CurrentMember, session: HostedSession) -> SessionRead:
     service.start_session(db, member, session)
-    return await read_session(db, member, session.id)
+    return await get_session_summary(db, member, session.id)
 
 
 @router.post("/{session_id}/end")
 async def end_session(db: Database, member: CurrentMember, session: HostedSession) -> SessionRead:
     """End the session, its streams and its recording."""
     await service.end_session(db, member, session)
-    return await read_session(db, member, session.id)
+    return await get_session_summary(db, member, session.id)
 
 
 @router.get("/{session_id}/shared-items")

@@ -4,8 +4,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldroom.activity.models import Action
 from fieldroom.activity.service import record_activity
-from fieldroom.assets.models import Asset
-from fieldroom.chat.messages import require_shared_asset
+from fieldroom.chat.messages import get_shared_asset
 from fieldroom.core.errors import NotFoundError
 from fieldroom.organisations.models import Member
 from fieldroom.organisations.permissions import Permission
@@ -37,8 +36,7 @@ async def share_asset(
     db: AsyncSession, member: Member, session: Session, asset_id: UUID
 ) -> SharedItem:
     require_not_ended(session)
-    await require_shared_asset(db, member, asset_id)
-    asset = await db.get_one(Asset, asset_id)
+    asset = await get_shared_asset(db, member, asset_id)
     item = SharedItem(session_id=session.id, asset=asset, sharer=member.user)
     db.add(item)
     await db.flush()
