@@ -53,5 +53,12 @@ async def test_resources_are_unreachable_by_id_from_another_organisation(
         operation.name: await foreign_admin.request(**operation.build_request(resource_ids))
         for operation in operations
     }
+    # `build_request` writes JSON bodies only.
+    responses["uploadChunk"] = await foreign_admin.send_chunk(resource_ids["asset_id"], b"data")
 
-    assert [name for name, response in responses.items() if not response.is_client_error] == []
+    # A 401 comes from a route that takes another kind of token. A 422 would prove nothing.
+    assert {
+        name: response.text
+        for name, response in responses.items()
+        if response.status_code not in (401, 404)
+    } == {}

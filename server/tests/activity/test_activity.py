@@ -38,7 +38,8 @@ async def test_entry_outlives_its_target(field, folder):
 async def test_entry_is_hidden_when_its_target_becomes_private_to_someone_else(
     admin, analyst, field, folder
 ):
-    await set_tag(analyst, (await create_asset(folder)).id, await create_attribute(admin), "High")
+    asset = await create_asset(folder)
+    (await set_tag(analyst, asset.id, await create_attribute(admin), "High")).raise_for_status()
 
     await field.patch(f"/folders/{folder.id}", json={"visibility": "private"})
 

@@ -24,26 +24,38 @@ async def test_message_reaches_the_members_only(field, analyst, admin, group_id,
 
 
 async def test_message_is_stored_before_delivery(field, group_id, messages_path, open_socket):
-    body = " <b>'; DROP TABLE messages; --</b> 🚁\n"
     socket = await open_socket(field)
 
-    await socket.send_event("chat.send", id=generate_id(), channelId=group_id, body=body)
+    await socket.send_event("chat.send", id=generate_id(), channelId=group_id, body="Hello")
     await socket.receive_event("chat.message")
+
+    assert await field.list_values(messages_path, "body") == ["Hello"]
+
+
+async def test_body_is_stored_verbatim(field, group_id, messages_path):
+    body = " <b>'; DROP TABLE messages; --</b> 🚁\n"
+
+    await post_message(field, group_id, body)
 
     assert await field.list_values(messages_path, "body") == [body]
 
 
-async def test_repeated_send_is_confirmed_and_stored_once(field, group_id, open_socket):
+async def test_repeated_request_stores_one_message(field, group_id):
     first = await post_message(field, group_id)
-    message_id = first.json()["id"]
-    socket = await open_socket(field)
 
-    repeat = await post_message(field, group_id, id=message_id)
-    await socket.send_event("chat.send", id=message_id, channelId=group_id, body="Hello")
+    repeat = await post_message(field, group_id, id=first.json()["id"])
 
     assert (first.status_code, repeat.status_code) == (201, 200)
-    assert (await socket.receive_event("chat.message"))["message"] == first.json()
     assert await select_values(Message.sequence) == [1]
+
+
+async def test_repeated_frame_is_confirmed_with_the_stored_message(field, group_id, open_socket):
+    message = (await post_message(field, group_id)).json()
+    socket = await open_socket(field)
+
+    await socket.send_event("chat.send", id=message["id"], channelId=group_id, body="Hello")
+
+    assert (await socket.receive_event("chat.message"))["message"] == message
 
 
 async def test_outsider_cannot_post(admin, group_id):
@@ -94,13 +106,20 @@ async def test_list_pages_by_sequence(field, group_id, messages_path, query, exp
     assert await field.list_values(messages_path, "sequence", limit=2, **query) == expected
 
 
-async def test_deletion_erases_the_body_and_is_logged_once(field, group_id, messages_path):
+async def test_deletion_erases_the_stored_body(field, group_id, messages_path):
+    message_id = (await post_message(field, group_id)).json()["id"]
+
+    await field.delete(f"{messages_path}/{message_id}")
+
+    assert await select_values(Message.body) == [""]
+
+
+async def test_repeated_deletion_is_logged_once(field, group_id, messages_path):
     message_id = (await post_message(field, group_id)).json()["id"]
 
     for _ in range(2):
         await field.delete(f"{messages_path}/{message_id}")
 
-    assert await select_values(Message.body) == [""]
     assert await list_logged_actions() == ["channel.created", "channel.message_deleted"]
 
 

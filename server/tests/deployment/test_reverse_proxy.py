@@ -68,14 +68,21 @@ async def test_whip_connection_opens_and_closes(client):
     assert (await client.delete(location)).status_code == 204
 
 
-async def test_live_stream_is_offered_over_whep_and_hls(client):
+async def test_live_stream_is_offered_over_whep(client):
     stream = await create_stream(client)
 
     async with publish_media(stream):
         answer = await send_offer(client, stream["whepUrl"])
-        segment = await download_last_segment(client, stream["playbackUrl"])
 
     assert answer.status_code == 201
+
+
+async def test_live_stream_plays_over_hls(client):
+    stream = await create_stream(client)
+
+    async with publish_media(stream):
+        segment = await download_last_segment(client, stream["playbackUrl"])
+
     assert segment.startswith(MPEG_TS_SYNC_BYTE)
 
 
@@ -87,6 +94,11 @@ async def test_canvas_page_and_its_files_are_served(client):
     responses = [await client.get(page.url.join(reference)) for reference in references]
 
     assert [response.status_code for response in responses] == [200, 200, 200]
+
+
+async def test_canvas_policy_allows_the_socket_under_the_sub_path(client):
+    page = await client.get("/canvas/page/index.html")
+
     assert "/fieldroom/canvas/ws" in page.headers["Content-Security-Policy"]
 
 

@@ -99,8 +99,8 @@ async def test_private_child_of_another_member_stays_hidden_from_the_parent_owne
     parent = await create_folder(field.member)
     await create_asset(await create_folder(analyst.member, parent=parent, private=True))
 
-    await update_folder(admin, parent, visibility="private")
-    await update_folder(field, parent, visibility="shared")
+    (await update_folder(admin, parent, visibility="private")).raise_for_status()
+    (await update_folder(field, parent, visibility="shared")).raise_for_status()
 
     assert await field.list_values("/assets", "id") == []
 

@@ -1,6 +1,7 @@
 import pytest
 
 from fieldroom.assets.models import UploadState
+from tests.support.clients import get_problem
 from tests.support.factories import create_asset, create_folder
 
 
@@ -13,7 +14,7 @@ async def private_asset(field):
 async def test_private_asset_is_not_found_for_other_members(private_asset, analyst, suffix):
     response = await analyst.get(f"/assets/{private_asset.id}{suffix}")
 
-    assert response.status_code == 404
+    assert get_problem(response) == (404, "asset_not_found")
 
 
 @pytest.mark.parametrize("path", ["/assets", "/folders", "/folder-tree"])

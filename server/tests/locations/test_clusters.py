@@ -6,6 +6,7 @@ from tests.support.clients import get_problem
 from tests.support.factories import create_asset
 
 WORLD = {"west": -180, "south": -90, "east": 180, "north": 90}
+SMALL_VIEWPORT = {"west": -4.2, "south": 55, "east": -4, "north": 55.3}
 
 
 async def test_cluster_has_its_count_bounds_and_newest_cover(field, folder):
@@ -18,12 +19,18 @@ async def test_cluster_has_its_count_bounds_and_newest_cover(field, folder):
     assert cluster["bounds"] == {"west": -4.2, "south": 55.1, "east": -4.1, "north": 55.2}
 
 
-async def test_smaller_viewport_splits_a_cluster_and_omits_the_rest(field, folder):
-    for lat in (55.1, 55.2, 56):
+async def test_smaller_viewport_splits_a_cluster(field, folder):
+    for lat in (55.1, 55.2):
         await create_asset(folder, lat=lat, lng=-4.1)
 
-    viewport = {"west": -4.2, "south": 55, "east": -4, "north": 55.3}
-    assert await field.list_values("/map/clusters", "count", **viewport) == [1, 1]
+    assert await field.list_values("/map/clusters", "count", **SMALL_VIEWPORT) == [1, 1]
+
+
+async def test_assets_outside_the_viewport_are_omitted(field, folder):
+    await create_asset(folder, lat=56, lng=-4.1)
+    await create_asset(folder, lat=55.1, lng=-3.999)
+
+    assert await field.list_values("/map/clusters", "count", **SMALL_VIEWPORT) == []
 
 
 async def test_viewport_crosses_the_antimeridian(field, folder):

@@ -40,7 +40,7 @@ async def test_socket_ping_reaches_other_members(sharer, analyst, open_socket):
 async def test_position_stays_in_its_organisation(sharer, foreign_admin, open_socket):
     socket = await open_socket(foreign_admin)
 
-    await sharer.post("/locations", json=build_ping())
+    (await sharer.post("/locations", json=build_ping())).raise_for_status()
 
     assert await socket.drain_events() == []
     assert await foreign_admin.list_values("/locations", "lat") == []

@@ -32,8 +32,21 @@ async def test_frames_30_to_90_at_30_fps_make_a_two_second_clip(
 
     clip = await field.get_json(f"/assets/{response.json()['id']}")
     assert (clip["kind"], clip["durationMs"], clip["frameCount"]) == ("clip", 2000, 60)
-    assert (clip["sourceAssetId"], clip["inFrame"], clip["outFrame"]) == (source_id, 30, 90)
-    assert clip["playbackUrl"].endswith(".m3u8")
+
+
+async def test_clip_names_its_source_and_range(numbered_video_id, request_clip):
+    clip = (await request_clip(numbered_video_id, inFrame=3, outFrame=9)).json()
+
+    assert (clip["sourceAssetId"], clip["inFrame"], clip["outFrame"]) == (numbered_video_id, 3, 9)
+
+
+async def test_clip_plays_over_hls(field, numbered_video_id, request_clip, job_queue):
+    clip = (await request_clip(numbered_video_id, inFrame=3, outFrame=9)).json()
+
+    await job_queue.run_jobs()
+
+    response = await field.get(f"/assets/{clip['id']}/hls", follow_redirects=True)
+    assert response.text.startswith("#EXTM3U")
 
 
 @pytest.mark.parametrize("rate", ["24", "25", "30000/1001", "30", "60", VARIABLE_RATE])

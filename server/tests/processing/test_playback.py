@@ -48,9 +48,7 @@ async def test_original_plays_before_any_job_has_run(
     assert (response.status_code, response.content) == (206, numbered_video.read_bytes()[4:12])
 
 
-async def test_playback_needs_no_headers_and_outlives_the_access_token(
-    field, anonymous, sources, advance_clock
-):
+async def test_playback_url_outlives_the_access_token(field, anonymous, sources, advance_clock):
     advance_clock(timedelta(hours=2))
 
     [playlist_url] = await list_playlist_urls(anonymous, sources["playbackUrl"])

@@ -31,9 +31,15 @@ async def test_renditions_are_never_larger_than_the_source(
     streams = [probe_stream(path) for path in await transcode_video(video)]
 
     assert [(stream["width"], stream["height"]) for stream in streams] == expected
-    assert {(stream["codec_name"], stream["pix_fmt"]) for stream in streams} == {
-        ("h264", "yuv420p")
-    }
+
+
+async def test_rendition_of_a_444_source_is_h264_420(transcode_video, tmp_path):
+    video = generate_video(tmp_path / "v.mp4", "-pix_fmt", "yuv444p", seconds=0.1)
+
+    [rendition] = await transcode_video(video)
+
+    stream = probe_stream(rendition)
+    assert (stream["codec_name"], stream["pix_fmt"]) == ("h264", "yuv420p")
 
 
 async def test_portrait_hlg_rendition_is_upright_sdr(transcode_video, tmp_path):

@@ -97,7 +97,7 @@ async def test_socket_carries_only_its_own_canvas(canvas, host, open_canvas, ope
 async def test_app_socket_carries_no_canvas_events(canvas, field, open_socket):
     socket = await open_socket(field)
 
-    await canvas.add_element()
+    (await canvas.add_element()).raise_for_status()
 
     assert await socket.drain_events() == []
 
@@ -128,6 +128,12 @@ async def placed_asset_id(canvas, field, folder, session_path, job_queue):
     (await canvas.add_image(asset_id)).raise_for_status()
     (await canvas.get(f"/canvas/images/{asset_id}")).raise_for_status()
     return asset_id
+
+
+async def test_placed_image_is_listed_for_other_participants(host, open_canvas, placed_asset_id):
+    [shape] = await (await open_canvas(host)).list_values("/canvas/elements", "shape")
+
+    assert shape["assetId"] == placed_asset_id
 
 
 async def test_asset_moved_to_a_private_folder_leaves_the_canvas(

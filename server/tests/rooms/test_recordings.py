@@ -76,7 +76,19 @@ async def test_recording_yields_a_composite_and_a_video_per_stream(
     assert list_colors(composite["path"], "iw/2:ih:0:0") == ["red"]
     assert list_colors(composite["path"], "iw/2:ih:iw/2:0") == ["blue"]
     assert {video["title"].partition(":")[0] for video in videos} == {"Field", "Analyst", "Host"}
-    assert await field.list_values("/folders", "name") == ["Recordings"]
+
+
+@pytest.mark.usefixtures("recorder")
+async def test_recording_is_filed_in_a_shared_bin(field, session, finish_recording):
+    stream = await create_stream(field, session)
+    async with publish_media(stream):
+        await wait_for_parts(stream)
+
+    assets = await finish_recording()
+
+    [folder] = (await field.get_json("/folders"))["items"]
+    assert folder["name"] == "Recordings"
+    assert {asset["folderId"] for asset in assets} == {folder["id"]}
 
 
 @pytest.mark.usefixtures("recorder")
@@ -106,24 +118,41 @@ async def test_recording_resumes_after_the_recorder_restarts(
 
 
 @pytest.fixture
-async def dead_recorder(field, session, recorder, advance_clock):
+def interrupt_recording(recorder, advance_clock):
+    async def kill_recorder_and_reconcile():
+        await recorder.kill()
+        advance_clock(timedelta(seconds=11))
+        await reconcile_recordings.run()
+
+    return kill_recorder_and_reconcile
+
+
+async def test_dead_recorder_stops_the_recording(host, session, interrupt_recording):
+    await create_stream(host, session)
+
+    await interrupt_recording()
+
+    assert await host.list_values("/sessions", "recording") == [False]
+
+
+async def test_host_is_told_of_an_interruption(host, open_socket, session, interrupt_recording):
+    await create_stream(host, session)
+    socket = await open_socket(host)
+
+    await interrupt_recording()
+
+    assert (await socket.receive_event("recording.interrupted"))["title"] == "Inspection"
+
+
+async def test_interrupted_recording_keeps_the_captured_media(
+    field, session, interrupt_recording, finish_recording
+):
     stream = await create_stream(field, session)
     async with publish_media(stream):
         await wait_for_parts(stream)
-        await recorder.kill()
-    advance_clock(timedelta(seconds=11))
 
+        await interrupt_recording()
 
-@pytest.mark.usefixtures("dead_recorder")
-async def test_dead_recorder_keeps_the_media_and_tells_the_host(
-    host, open_socket, session_path, finish_recording
-):
-    socket = await open_socket(host)
-
-    await reconcile_recordings.run()
-
-    assert (await socket.receive_event("recording.interrupted"))["title"] == "Inspection"
-    assert (await host.get_json(session_path))["recording"] is False
     assert list_colors((await finish_recording())[0]["path"]) == ["red"]
 
 

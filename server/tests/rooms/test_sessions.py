@@ -13,11 +13,10 @@ from tests.support.rooms import create_session, create_stream, post_session, sha
 async def test_repeated_requests_log_each_step_once(host):
     session = await create_session(host)
 
-    repeat = await post_session(host, id=session["id"])
+    await create_session(host, id=session["id"])
     for action in ("start", "start", "end", "end"):
         (await host.post(f"/sessions/{session['id']}/{action}")).raise_for_status()
 
-    assert repeat.status_code == 200
     assert await list_logged_actions() == ["session.created", "session.started", "session.ended"]
 
 
@@ -123,13 +122,21 @@ async def test_asset_moved_to_a_private_folder_leaves_the_session(
     field, analyst, folder, private_folder, session_path
 ):
     asset = await create_asset(folder, has_preview=True)
-    await share_asset(field, session_path, asset.id)
+    (await share_asset(field, session_path, asset.id)).raise_for_status()
 
     await move_asset(field, asset.id, private_folder)
 
     assert await analyst.list_values(f"{session_path}/shared-items", "assetId") == []
     assert await analyst.list_values("/sessions", "coverAssetId") == [None]
-    assert await field.list_values("/sessions", "coverAssetId") == [str(asset.id)]
+
+
+async def test_cover_is_the_latest_shared_asset(field, analyst, folder, session_path):
+    assets = [await create_asset(folder, has_preview=True) for _ in range(2)]
+
+    for asset in assets:
+        await share_asset(field, session_path, asset.id)
+
+    assert await analyst.list_values("/sessions", "coverAssetId") == [str(assets[-1].id)]
 
 
 @pytest.fixture

@@ -42,15 +42,14 @@ async def test_attribute_sort_orders_by_value_with_untagged_assets_last(
     assert titles == [*(reversed(ascending_values) if direction else ascending_values), "Untagged"]
 
 
-async def test_title_sort_ignores_case_and_orders_numbers_by_value(field, folder):
-    for title in ("Turbine 10", "apron", "turbine 9"):
+@pytest.mark.parametrize(
+    "expected", [["apron", "Turbine"], ["Turbine 9", "Turbine 10"]], ids=["case", "numbers"]
+)
+async def test_titles_sort_in_natural_order(field, folder, expected):
+    for title in reversed(expected):
         await create_asset(folder, title=title)
 
-    assert await field.list_values("/assets", "title", sort="title") == [
-        "apron",
-        "turbine 9",
-        "Turbine 10",
-    ]
+    assert await field.list_values("/assets", "title", sort="title") == expected
 
 
 async def test_date_range_is_inclusive_in_the_given_zone(field, folder):

@@ -51,7 +51,7 @@ async def test_title_is_found_and_highlighted(field, folder, title, query, expec
 @pytest.mark.parametrize("query", ["b", "blad", "blade", "4"])
 @pytest.mark.parametrize("column_name", ["title", "document_text", "folder_vector"])
 async def test_word_is_found_by_each_of_its_prefixes(field, folder, column_name, query):
-    # `folder_vector` is stored as given, which is how earlier versions indexed names.
+    # `folder_vector` is stored as given, like a stored row whose names are indexed as whole words.
     asset = await create_asset(folder, **{column_name: "blade 4"})
 
     assert await field.list_values("/search", "id", q=query) == [str(asset.id)]
