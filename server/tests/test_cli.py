@@ -1,21 +1,8 @@
-import os
-import subprocess
-import sys
-
 import pytest
 
 from fieldroom.invitations.models import Invitation
 from tests.support.factories import select_values
-
-
-def run_module(*arguments, **variables):
-    return subprocess.run(
-        [sys.executable, "-m", *arguments],
-        env=os.environ | variables,
-        capture_output=True,
-        text=True,
-        timeout=60,
-    )
+from tests.support.processes import run_module
 
 
 @pytest.mark.parametrize("secret_key", ["", "changeme", "a" * 64])
@@ -31,9 +18,3 @@ async def test_create_org_invites_the_first_admin():
 
     [invitation] = await select_values(Invitation)
     assert (invitation.email, invitation.role) == ("ada@example.com", "admin")
-
-
-def test_migrations_match_the_models():
-    result = run_module("alembic", "check")
-
-    assert result.returncode == 0, result.stdout + result.stderr

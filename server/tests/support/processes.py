@@ -1,5 +1,8 @@
 import asyncio
+import os
 import socket
+import subprocess
+import sys
 from contextlib import suppress
 
 # Only a failing test waits this long, so it is far above what a slow machine needs.
@@ -24,3 +27,13 @@ async def kill_process(process):
     with suppress(ProcessLookupError):
         process.kill()
     await process.wait()
+
+
+def run_module(*arguments, **variables):
+    return subprocess.run(
+        [sys.executable, "-m", *arguments],
+        env=os.environ | variables,
+        capture_output=True,
+        text=True,
+        timeout=60,
+    )
