@@ -50,7 +50,7 @@ export const QUERIES_BY_EVENT: Partial<Record<ServerEvent['type'], QueryName[]>>
     ...LIBRARY_QUERIES,
   ],
   'room.presence': SESSION_QUERIES,
-  'session.updated': [...SESSION_QUERIES, 'listRecordings', 'listSharedItems'],
+  'session.updated': [...SESSION_QUERIES, 'listEvents', 'listRecordings', 'listSharedItems'],
   'stream.state': ['getStream', 'listSessions', 'listStreams'],
   'task.updated': ['listTasks'],
 };
