@@ -1,7 +1,7 @@
 from pathlib import Path
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldroom.assets.models import Asset, UploadState
@@ -43,15 +43,3 @@ def require_original(asset: Asset) -> Path:
     if asset.size_bytes == 0 and not path.exists():
         raise ConflictError("clip_not_ready", f"Clip {asset.id} has not been rendered.")
     return path
-
-
-def has_same_original(asset: Asset) -> ColumnElement[bool]:
-    """Match the original of `asset` and every member's edits of it."""
-    return (Asset.id == asset.original_id) | (Asset.version_of == asset.original_id)
-
-
-def is_in_version_stack(asset: Asset) -> ColumnElement[bool]:
-    """Match the versions that are listed, moved and deleted together with `asset`."""
-    return (
-        has_same_original(asset) & (Asset.owner_id == asset.owner_id) & Asset.deleted_at.is_(None)
-    )

@@ -5,8 +5,9 @@ from sqlalchemy import select
 
 from fieldroom.assets import service
 from fieldroom.assets.models import Asset
-from fieldroom.assets.queries import get_visible_asset, has_same_original
+from fieldroom.assets.queries import get_visible_asset
 from fieldroom.assets.schemas import AssetCopy, AssetCreate, AssetRead, AssetUpdate
+from fieldroom.assets.versions import has_same_original
 from fieldroom.core.database import Database
 from fieldroom.core.pagination import Page, Paging, fetch_page
 from fieldroom.folders.visibility import is_visible_to

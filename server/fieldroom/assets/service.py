@@ -1,14 +1,15 @@
 from uuid import UUID
 
-from sqlalchemy import inspect, select, update
+from sqlalchemy import inspect, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldroom.activity.models import Action
 from fieldroom.activity.service import record_activity
 from fieldroom.assets.kinds import get_asset_kind
 from fieldroom.assets.models import Asset
-from fieldroom.assets.queries import get_uploaded_asset, get_visible_asset, is_in_version_stack
+from fieldroom.assets.queries import get_uploaded_asset, get_visible_asset
 from fieldroom.assets.schemas import AssetCopy, AssetCreate, AssetUpdate, AssetUpdated
+from fieldroom.assets.versions import add_to_version_stack, is_in_version_stack
 from fieldroom.core.clock import get_utc_now
 from fieldroom.core.errors import TooLargeError
 from fieldroom.core.events import publish_after_commit
@@ -71,31 +72,18 @@ async def create_asset(db: AsyncSession, member: Member, request: AssetCreate) -
         is_capture_time_estimated=request.captured_at is None,
     )
     if request.version_of is not None:
-        await add_to_version_stack(db, member, asset, request.version_of)
+        await lock_folder_tree(db, member.org_id)
+        source = await get_visible_asset(db, member, request.version_of)
+        inherit_metadata(asset, source)
+        await add_to_version_stack(db, asset, source)
     return await insert_asset(db, member, asset)
-
-
-async def add_to_version_stack(
-    db: AsyncSession, member: Member, asset: Asset, source_id: UUID
-) -> None:
-    await lock_folder_tree(db, member.org_id)
-    source = await get_visible_asset(db, member, source_id)
-    asset.version_of = source.original_id
-    inherit_metadata(asset, source)
-    newest_version = await db.scalar(
-        select(Asset)
-        .where(is_in_version_stack(asset))
-        .order_by(Asset.version_number.desc())
-        .limit(1)
-    )
-    if newest_version is not None:
-        asset.folder_id = newest_version.folder_id
-        asset.version_number = newest_version.version_number + 1
 
 
 async def copy_asset(
     db: AsyncSession, member: Member, source_id: UUID, request: AssetCopy
 ) -> Asset:
+    # Otherwise a cancelled upload could delete the file before the copy refers to it.
+    await lock_folder_tree(db, member.org_id, shared=True)
     source = await get_uploaded_asset(db, member, source_id)
     column_names = set(inspect(Asset).column_attrs.keys()) - COLUMNS_RESET_IN_COPY
     await db.refresh(source, inspect(source).unloaded)
@@ -109,7 +97,8 @@ async def copy_asset(
 async def update_asset(
     db: AsyncSession, member: Member, asset_id: UUID, request: AssetUpdate
 ) -> Asset:
-    await lock_folder_tree(db, member.org_id, shared=True)
+    # A move finds the versions by their current folder, so it excludes other moves.
+    await lock_folder_tree(db, member.org_id, shared=request.folder_id is None)
     asset = await get_visible_asset(db, member, asset_id)
     member.require_ownership(asset)
     publish_asset_update(db, asset)

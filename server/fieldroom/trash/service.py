@@ -7,8 +7,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from fieldroom.activity.models import Action
 from fieldroom.activity.service import record_activity
 from fieldroom.assets.models import Asset
-from fieldroom.assets.queries import get_visible_asset, is_in_version_stack
+from fieldroom.assets.queries import get_visible_asset
 from fieldroom.assets.service import move_asset, publish_asset_update
+from fieldroom.assets.versions import is_in_version_stack
 from fieldroom.core.clock import get_utc_now
 from fieldroom.core.errors import ConflictError
 from fieldroom.core.pagination import Page, PageRequest, fetch_page

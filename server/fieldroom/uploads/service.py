@@ -8,18 +8,19 @@ from uuid import UUID
 
 import aiofiles
 import aiofiles.os
-from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldroom.activity.models import Action
 from fieldroom.activity.service import record_activity
 from fieldroom.assets.models import Asset, UploadState
-from fieldroom.assets.queries import get_visible_asset, is_in_version_stack
+from fieldroom.assets.queries import get_visible_asset
 from fieldroom.assets.service import publish_asset_update
+from fieldroom.assets.versions import remove_from_version_stack, supersede_older_versions
 from fieldroom.core.database import acquire_lock
 from fieldroom.core.errors import ConflictError, InvalidInputError, StorageFullError
 from fieldroom.core.limits import MIB
 from fieldroom.core.storage import locate_asset_files, sync_parent_directories, sync_to_disk
+from fieldroom.folders.service import lock_folder_tree
 from fieldroom.organisations.models import Member
 from fieldroom.processing.tasks import process_asset
 from fieldroom.trash.purge import purge_assets
@@ -30,11 +31,9 @@ async def lock_upload(db: AsyncSession, asset_id: UUID) -> None:
     await acquire_lock(db, f"upload:{asset_id}")
 
 
-async def get_locked_asset(
-    db: AsyncSession, member: Member, asset_id: UUID, *, include_deleted: bool = False
-) -> Asset:
+async def get_locked_asset(db: AsyncSession, member: Member, asset_id: UUID) -> Asset:
     await lock_upload(db, asset_id)
-    return await get_visible_asset(db, member, asset_id, include_deleted=include_deleted)
+    return await get_visible_asset(db, member, asset_id)
 
 
 async def append_chunk(db: AsyncSession, member: Member, asset_id: UUID, form: ChunkForm) -> Asset:
@@ -66,12 +65,17 @@ async def append_chunk(db: AsyncSession, member: Member, asset_id: UUID, form: C
 
 async def cancel_upload(db: AsyncSession, member: Member, asset_id: UUID) -> None:
     """Delete the row outright, so that its owner can create it again in another folder."""
-    asset = await get_locked_asset(db, member, asset_id, include_deleted=True)
+    await lock_upload(db, asset_id)
+    await lock_folder_tree(db, member.org_id)
+    asset = await get_visible_asset(db, member, asset_id, include_deleted=True)
     member.require_ownership(asset)
-    if asset.upload_state is UploadState.DONE and asset.deleted_at is None:
+    # A finished version need not be in the trash: deleting it would delete its original too.
+    is_removable = asset.deleted_at is not None or asset.version_of is not None
+    if asset.upload_state is UploadState.DONE and not is_removable:
         raise ConflictError("upload_finished", f"The upload of asset {asset_id} has finished.")
     record_activity(db, member, Action.ASSET_DELETED, asset.id, asset.title)
     publish_asset_update(db, asset)
+    await remove_from_version_stack(db, asset)
     await purge_assets(db, Asset.id == asset.id)
 
 
@@ -91,10 +95,9 @@ async def write_chunk(path: Path, form: ChunkForm) -> None:
 async def complete_upload(db: AsyncSession, asset: Asset) -> None:
     asset.upload_state = UploadState.DONE
     if asset.version_of is not None:
-        await db.execute(
-            update(Asset)
-            .where(is_in_version_stack(asset), Asset.version_number < asset.version_number)
-            .values(is_superseded=True)
-        )
+        # The stack may have been moved or deleted while the chunk was written.
+        await db.flush()
+        await db.refresh(asset, ["folder_id", "private_owner_id", "deletion_root_id"])
+        await supersede_older_versions(db, asset)
     process_asset.enqueue_after_commit(db, asset.id)
     publish_asset_update(db, asset)

@@ -1,9 +1,14 @@
+import asyncio
+
 import pytest
 
+from fieldroom.assets.queries import lock_copies
+from fieldroom.core.database import open_transaction
 from fieldroom.core.limits import MAX_FILE_BYTES
 from tests.support.clients import generate_id, get_problem
-from tests.support.factories import create_asset, list_logged_actions
+from tests.support.factories import create_asset, create_folder, list_logged_actions
 from tests.support.library import copy_asset, move_asset
+from tests.support.locks import start_blocked_request
 
 
 async def test_two_files_with_one_name_are_two_assets(field, folder):
@@ -104,3 +109,18 @@ async def test_copy_takes_the_visibility_of_its_folder(field, analyst, folder, p
     copy_id = await copy_asset(field, asset.id, folder)
 
     assert await analyst.list_values("/assets", "id") == [copy_id]
+
+
+async def test_later_of_two_concurrent_moves_applies(field, folder, private_folder):
+    asset = await create_asset(folder)
+    destinations = [await create_folder(field.member), private_folder]
+
+    async with open_transaction() as db:
+        await lock_copies(db, asset.file_key)
+        moves = [
+            await start_blocked_request(move_asset(field, asset.id, destination))
+            for destination in destinations
+        ]
+    await asyncio.gather(*moves)
+
+    assert await field.list_values("/assets", "folderId") == [str(private_folder.id)]
