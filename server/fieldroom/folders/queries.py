@@ -14,14 +14,17 @@ from fieldroom.organisations.models import Member
 AncestorFolder = aliased(Folder)
 
 
+async def find_visible_folder(
+    db: AsyncSession, member: Member, folder_id: UUID, *, include_deleted: bool = False
+) -> Folder | None:
+    is_visible = is_visible_to(Folder, member, include_deleted=include_deleted)
+    return await db.scalar(select(Folder).where(Folder.id == folder_id, is_visible))
+
+
 async def get_visible_folder(
     db: AsyncSession, member: Member, folder_id: UUID, *, include_deleted: bool = False
 ) -> Folder:
-    folder = await db.scalar(
-        select(Folder).where(
-            Folder.id == folder_id, is_visible_to(Folder, member, include_deleted=include_deleted)
-        )
-    )
+    folder = await find_visible_folder(db, member, folder_id, include_deleted=include_deleted)
     if folder is None:
         raise NotFoundError("folder", folder_id)
     return folder

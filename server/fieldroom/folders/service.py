@@ -106,17 +106,17 @@ async def set_private_owner(
 ) -> None:
     """Make the subtree of `folder` private to `private_owner_id`, or shared when that is None.
 
-    Items below it that are private to another member stay private to that member.
+    Items below it that are private to another member stay private to that member. Other
+    members' shared items in the trash stay shared, so that their owners can still restore them.
     """
     previous_owner_id = folder.private_owner_id
     if private_owner_id is not None:
         await require_subtree_ownership(db, member, folder)
     for model, is_in_subtree in build_subtree_conditions(folder).items():
-        await db.execute(
-            update(model)
-            .where(is_in_subtree, model.private_owner_id == previous_owner_id)
-            .values(private_owner_id=private_owner_id)
-        )
+        is_affected = is_in_subtree & (model.private_owner_id == previous_owner_id)
+        if private_owner_id is not None:
+            is_affected &= model.deleted_at.is_(None) | (model.owner_id == private_owner_id)
+        await db.execute(update(model).where(is_affected).values(private_owner_id=private_owner_id))
     folder.private_owner_id = private_owner_id
     publish_folder_update(db, folder)
 

@@ -15,7 +15,12 @@ from fieldroom.core.errors import ConflictError
 from fieldroom.core.pagination import Page, PageRequest, fetch_page
 from fieldroom.core.schemas import ApiModel
 from fieldroom.folders.models import Folder, LibraryItem
-from fieldroom.folders.queries import build_subtree_conditions, get_visible_folder
+from fieldroom.folders.queries import (
+    build_subtree_conditions,
+    find_visible_folder,
+    get_visible_folder,
+    is_in_subtree_of,
+)
 from fieldroom.folders.service import (
     check_depth,
     lock_folder_tree,
@@ -32,7 +37,8 @@ SchemaT = TypeVar("SchemaT", bound=ApiModel)
 
 class FolderInTrashError(ConflictError):
     def __init__(self, item: LibraryItem) -> None:
-        super().__init__("folder_in_trash", f"The folder that contains {item.id} is in the trash.")
+        detail = f"The folder that contains {item.id} is in the trash or no longer visible."
+        super().__init__("folder_in_trash", detail)
 
 
 async def list_restorable(
@@ -70,15 +76,20 @@ async def mark_deleted(
     )
 
 
-async def mark_restored(db: AsyncSession, item: LibraryItem) -> None:
-    if item.deletion_root_id != item.id:
-        raise FolderInTrashError(item)
-    for model in (Folder, Asset):
+async def mark_restored(
+    db: AsyncSession,
+    model: type[LibraryItem],
+    condition: ColumnElement[bool],
+    private_owner_id: UUID | None,
+) -> None:
+    """Restore the matching rows. Shared ones become private to `private_owner_id`, if it is set."""
+    if private_owner_id is not None:
         await db.execute(
             update(model)
-            .where(model.deletion_root_id == item.id)
-            .values(deleted_at=None, deletion_root_id=None)
+            .where(condition, model.private_owner_id.is_(None))
+            .values(private_owner_id=private_owner_id)
         )
+    await db.execute(update(model).where(condition).values(deleted_at=None, deletion_root_id=None))
 
 
 async def delete_asset(db: AsyncSession, member: Member, asset_id: UUID) -> None:
@@ -100,11 +111,13 @@ async def restore_asset(
     member.require_ownership(asset)
     if asset.deleted_at is None:
         return asset
-    await mark_restored(db, asset)
+    folder = await find_visible_folder(db, member, asset.folder_id)
+    if asset.deletion_root_id != asset.id or (folder is None and folder_id is None):
+        raise FolderInTrashError(asset)
+    private_owner_id = folder.private_owner_id if folder else None
+    await mark_restored(db, Asset, is_in_version_stack(asset), private_owner_id)
     if folder_id is not None:
         await move_asset(db, member, asset, folder_id)
-    elif (await db.get_one(Folder, asset.folder_id)).deleted_at is not None:
-        raise FolderInTrashError(asset)
     record_activity(db, member, Action.ASSET_RESTORED, asset.id, asset.title)
     publish_asset_update(db, asset)
     return asset
@@ -124,18 +137,24 @@ async def delete_folder(db: AsyncSession, member: Member, folder_id: UUID) -> No
 
 
 async def restore_folder(db: AsyncSession, member: Member, folder_id: UUID) -> Folder:
-    """Restore the folder with its contents. It becomes a bin when its parent is in the trash."""
+    """Restore the folder with its contents, as a bin when its parent is deleted or invisible."""
     await lock_folder_tree(db, member.org_id)
     folder = await get_visible_folder(db, member, folder_id, include_deleted=True)
     member.require_ownership(folder)
     if folder.deleted_at is None:
         return folder
-    restored_folders = (
-        await db.scalars(select(Folder).filter_by(deletion_root_id=folder.id))
-    ).all()
-    await mark_restored(db, folder)
-    if folder.parent_id and (await db.get_one(Folder, folder.parent_id)).deleted_at is not None:
+    if folder.deletion_root_id != folder.id:
+        raise FolderInTrashError(folder)
+    parent = await find_visible_folder(db, member, folder.parent_id) if folder.parent_id else None
+    private_owner_id = folder.private_owner_id or (parent.private_owner_id if parent else None)
+    for model, is_in_subtree in build_subtree_conditions(folder).items():
+        is_restored = is_in_subtree & (model.deletion_root_id == folder.id)
+        await mark_restored(db, model, is_restored, private_owner_id)
+    if folder.parent_id and parent is None:
         await move_folder(db, member, folder, None)
+    restored_folders = await db.scalars(
+        select(Folder).where(is_in_subtree_of(folder), Folder.deleted_at.is_(None))
+    )
     for restored_folder in restored_folders:
         check_depth(restored_folder)
     record_activity(db, member, Action.FOLDER_RESTORED, folder.id, folder.name)

@@ -4,7 +4,7 @@ from fieldroom.folders.models import Folder
 from fieldroom.trash.tasks import TRASH_RETENTION, purge_trash
 from tests.support.clients import get_problem
 from tests.support.factories import create_asset, create_folder, list_logged_actions, select_values
-from tests.support.library import copy_asset
+from tests.support.library import copy_asset, post_folder
 
 
 async def test_deleted_asset_moves_from_the_list_to_the_trash(field, folder):
@@ -94,6 +94,31 @@ async def test_folder_with_items_of_other_members_cannot_be_deleted(field, analy
     response = await field.delete(f"/folders/{folder.id}")
 
     assert get_problem(response) == (403, "folder_has_foreign_items")
+
+
+async def test_restoring_an_asset_leaves_a_folder_of_the_same_id_in_the_trash(
+    field, analyst, folder
+):
+    await field.delete(f"/folders/{folder.id}")
+    await analyst.upload_file(await create_folder(analyst.member), b"data", id=str(folder.id))
+    await analyst.delete(f"/assets/{folder.id}")
+
+    await analyst.post(f"/assets/{folder.id}/restore")
+
+    assert await field.list_values("/trash/folders", "id") == [str(folder.id)]
+
+
+async def test_restoring_a_folder_leaves_an_asset_of_the_same_id_in_the_trash(
+    field, analyst, folder
+):
+    asset = await create_asset(folder)
+    await field.delete(f"/assets/{asset.id}")
+    await post_folder(analyst, id=str(asset.id))
+    await analyst.delete(f"/folders/{asset.id}")
+
+    await analyst.post(f"/folders/{asset.id}/restore")
+
+    assert await field.list_values("/trash/assets", "id") == [str(asset.id)]
 
 
 async def test_purge_keeps_recent_deletions(field, folder):
