@@ -74,6 +74,10 @@ async def store_analysis(asset: Asset, job: MediaJob) -> None:
                 apply_analysis(copy, analysis)
                 await update_derived_assets(db, copy)
                 publish_asset_update(db, copy)
+        # A worker that died just after it wrote a clip's original left this row.
+        await db.execute(
+            delete(MediaJob).filter_by(file_key=job.file_key, step=ProcessingStep.CLIP)
+        )
         if analysis.content is not None:
             await db.delete(job)
             if analysis.content.frame_count is not None:

@@ -10,7 +10,7 @@ import pytest
 
 from fieldroom.assets.models import Asset
 from fieldroom.core.jobs import Queue
-from fieldroom.processing import leases
+from fieldroom.processing import encoding, leases
 from fieldroom.processing.leases import MAX_ATTEMPTS, acquire_lease
 from fieldroom.processing.models import MediaJob, ProcessingStep
 from fieldroom.processing.tasks import (
@@ -105,6 +105,20 @@ async def test_lost_clip_job_is_requeued(
     await job_queue.run_jobs()
 
     assert (await field.get_json(f"/assets/{clip['id']}"))["processingState"] == "done"
+
+
+async def test_clip_finishes_when_its_worker_crashes_after_writing_the_file(
+    field, numbered_video_id, request_clip, job_queue, requeue_jobs, monkeypatch
+):
+    clip = (await request_clip(numbered_video_id, inFrame=0, outFrame=3)).json()
+    with monkeypatch.context() as patch, suppress(MemoryError):
+        patch.setattr(encoding, "sync_parent_directories", Mock(side_effect=MemoryError))
+        await job_queue.run_jobs(Queue.CLIPS)
+
+    await requeue_jobs()
+    await job_queue.run_jobs()
+
+    assert (await field.get_json(f"/assets/{clip['id']}/processing"))["state"] == "done"
 
 
 async def test_leased_job_is_not_started_twice(fetch_status, job_queue):
