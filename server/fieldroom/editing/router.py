@@ -19,6 +19,8 @@ from fieldroom.media.previews import write_jpeg
 from fieldroom.organisations.dependencies import CurrentMember
 
 JPEG_QUALITY = 97
+# The limit of libjpeg.
+MAX_JPEG_EDGE = 65_500
 
 router = APIRouter(tags=["editing"])
 # A full-size decode takes hundreds of megabytes, and exiftool answers one caller at a time.
@@ -37,7 +39,8 @@ async def download_full_size_jpeg(
 ) -> Response:
     """Return a photo upright and in sRGB, for a device that cannot decode its original."""
     asset = await get_uploaded_asset(db, member, asset_id)
-    if asset.kind is not AssetKind.PHOTO or not asset.has_preview:
+    long_edge = max(asset.width or 0, asset.height or 0)
+    if asset.kind is not AssetKind.PHOTO or not asset.has_preview or long_edge > MAX_JPEG_EDGE:
         raise NotFoundError("preview", asset_id)
     # Returns the connection to the pool before the wait for the lock.
     await db.commit()

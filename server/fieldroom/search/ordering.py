@@ -1,4 +1,4 @@
-from sqlalchemy import Double, Integer, Text, cast, func, literal
+from sqlalchemy import BigInteger, Double, Text, cast, func, literal
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from fieldroom.assets.models import Asset
@@ -19,7 +19,7 @@ def build_attribute_keys(attribute: Attribute, is_descending: bool) -> list[Sort
         value = func.coalesce(cast(Tag.value, Double), 0.0)
     elif attribute.type is AttributeType.CHOICE:
         choices = literal(attribute.choices, ARRAY(Text))
-        value = func.coalesce(func.array_position(choices, Tag.value, type_=Integer), 0)
+        value = func.coalesce(func.array_position(choices, Tag.value, type_=BigInteger), 0)
     else:
         value = func.coalesce(Tag.sort_text, "")
     presence = Tag.value.is_not(None) if is_descending else Tag.value.is_(None)

@@ -6,6 +6,7 @@ from pathlib import Path
 from typing import Annotated
 
 import aiofiles
+import fastapi
 from fastapi import APIRouter, Depends, Response
 
 from fieldroom.core.database import open_transaction
@@ -51,6 +52,7 @@ async def register_viewer(token: str) -> Stream:
 
 
 WatchedStream = Annotated[Stream, Depends(register_viewer)]
+FileIndex = Annotated[int, fastapi.Path(ge=0, lt=2**63)]
 
 
 async def read_live_file(path: Path) -> bytes:
@@ -76,8 +78,8 @@ async def get_live_audio_playlist(_stream: WatchedStream) -> Response:
     return build_playlist_response(build_live_master_playlist(has_video=False))
 
 
-@router.get("/{rendition:int}.m3u8")
-async def get_live_playlist(stream: WatchedStream, rendition: int) -> Response:
+@router.get("/{rendition}.m3u8")
+async def get_live_playlist(stream: WatchedStream, rendition: FileIndex) -> Response:
     """Wait for the first segments, which take a few seconds for the first viewer."""
     path = locate_hls_directory(stream.id) / f"{rendition}.m3u8"
     try:
@@ -92,8 +94,10 @@ async def get_live_playlist(stream: WatchedStream, rendition: int) -> Response:
         raise UnavailableError("stream_not_ready", detail) from error
 
 
-@router.get("/{rendition:int}-{sequence:int}.ts")
-async def get_live_segment(stream: WatchedStream, rendition: int, sequence: int) -> Response:
+@router.get("/{rendition}-{sequence}.ts")
+async def get_live_segment(
+    stream: WatchedStream, rendition: FileIndex, sequence: FileIndex
+) -> Response:
     segment = await read_live_file(locate_hls_directory(stream.id) / f"{rendition}-{sequence}.ts")
     if not segment:
         raise NotFoundError("segment", sequence)

@@ -3,6 +3,7 @@ import io
 import pytest
 from PIL import Image
 
+from tests.support.clients import get_problem
 from tests.support.media import (
     RED,
     build_exif,
@@ -93,3 +94,11 @@ async def test_rotated_heic_converts_to_an_upright_full_size_jpeg(field, process
 
     assert Image.open(io.BytesIO(jpeg), formats=["JPEG"]).size == (3000, 200)
     assert read_top_left_color(jpeg) == approximate_color(RED)
+
+
+async def test_photo_wider_than_jpeg_allows_has_no_full_size_jpeg(field, process_file):
+    asset = await process_file(encode_image(Image.new("RGB", (65_501, 2)), "PNG"))
+
+    response = await field.get(f"/assets/{asset['id']}/jpeg")
+
+    assert get_problem(response) == (404, "preview_not_found")

@@ -9,6 +9,7 @@ import pytest
 from fieldroom.streams.mediamtx import get_password
 from fieldroom.streams.tasks import delete_abandoned_segments
 from fieldroom.streams.transcoder import create_transcoder_lease, locate_hls_directory
+from tests.support.clients import get_problem
 from tests.support.mediamtx import publish_media
 from tests.support.processes import wait_until
 from tests.support.rooms import create_stream
@@ -99,3 +100,14 @@ async def test_only_segments_without_a_transcoder_are_deleted():
     await delete_abandoned_segments.run()
 
     assert [locate_hls_directory(stream_id).exists() for stream_id in stream_ids] == [True, False]
+
+
+@pytest.mark.parametrize("name_template", ["{}.m3u8", "{}-0.ts", "0-{}.ts"])
+@pytest.mark.parametrize("digit_count", [300, 5000])
+async def test_overlong_file_name_is_refused(field, anonymous, name_template, digit_count):
+    stream = await create_stream(field)
+    file_name = name_template.format("9" * digit_count)
+
+    response = await anonymous.get(stream["playbackUrl"].replace("master.m3u8", file_name))
+
+    assert get_problem(response) == (422, "validation_failed")

@@ -2,6 +2,8 @@ from datetime import datetime
 
 import pytest
 
+from fieldroom.core.pagination import encode_cursor
+from tests.support.clients import generate_id
 from tests.support.factories import create_asset
 from tests.support.tags import create_attribute, set_tag
 
@@ -76,3 +78,10 @@ async def test_date_range_is_inclusive_in_the_given_zone(field, folder):
 )
 async def test_invalid_filter_is_refused(field, params):
     assert (await field.get("/assets", params=params)).status_code == 422
+
+
+async def test_choice_sort_accepts_a_cursor_beyond_32_bits(admin):
+    await create_attribute(admin)
+    cursor = encode_cursor([False, 2**31, "2027-01-01T00:00:00Z", generate_id()])
+
+    assert await admin.list_values("/assets", "id", sort="tag:Priority", cursor=cursor) == []
