@@ -3,10 +3,9 @@ import { randomUUID } from 'node:crypto';
 import type { FakeServer } from './FakeServer';
 import { respondWithJson, respondWithPage } from './FakeServer';
 
-/** Gives `server` one live session, with routes for its streams and their signalling. */
-export function addFakeRoom(server: FakeServer) {
+export function buildLiveSession(server: FakeServer) {
   const now = new Date().toISOString();
-  const session = {
+  return {
     id: randomUUID(),
     orgId: server.organisation.id,
     title: 'Inspection',
@@ -24,6 +23,11 @@ export function addFakeRoom(server: FakeServer) {
     coverAssetId: null,
     participants: [],
   };
+}
+
+/** Gives `server` one live session, with routes for its streams and their signalling. */
+export function addFakeRoom(server: FakeServer) {
+  const session = buildLiveSession(server);
   const streams = [];
   const findStream = (id) => streams.find((stream) => stream.id === id);
 
@@ -41,7 +45,7 @@ export function addFakeRoom(server: FakeServer) {
       isPaused: false,
       isReconnecting: false,
       viewerCount: 0,
-      createdAt: now,
+      createdAt: session.startedAt,
       endedAt: null,
       ingestUrl: '',
       whepUrl: '',

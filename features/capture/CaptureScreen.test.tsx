@@ -47,9 +47,7 @@ it('saves the recording when another screen covers the camera', async () => {
   act(() => router.push('/storage'));
   await settleApp();
 
-  expect([...phone.workspace.userData.getData().assets.values()]).toMatchObject([
-    { kind: 'video' },
-  ]);
+  expect(phone.deviceAssets).toMatchObject([{ kind: 'video' }]);
 });
 
 it('keeps the screen awake during a recording', async () => {

@@ -1,8 +1,7 @@
-import { randomUUID } from 'node:crypto';
-
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 
+import { buildLiveSession } from '@/testing/fakeRoom';
 import { respondWithPage } from '@/testing/FakeServer';
 import { pressButton, renderApp, settleApp } from '@/testing/renderApp';
 import { TestPhone } from '@/testing/TestPhone';
@@ -13,34 +12,11 @@ const start = dayjs().add(1, 'day').startOf('hour');
 
 beforeEach(async () => {
   phone = await TestPhone.start();
-  const id = randomUUID();
-  sessions = [
-    {
-      ...{
-        id,
-        orgId: id,
-        hostId: id,
-        channelId: id,
-        title: 'Briefing',
-        hostName: 'Sam',
-        state: 'scheduled',
-        startsAt: start.toISOString(),
-      },
-      ...{
-        startedAt: null,
-        endedAt: null,
-        canvasUrl: '',
-        recording: false,
-        recordingStartedAt: null,
-        streamCount: 0,
-        coverAssetId: null,
-        participants: [],
-      },
-    },
-  ];
+  const schedule = { state: 'scheduled', startsAt: start.toISOString(), startedAt: null };
+  sessions = [{ ...buildLiveSession(phone.server), ...schedule }];
   phone.server.addRoute('GET /sessions', () => respondWithPage(sessions));
   await renderApp(phone.device, '/my-tasks');
-  await pressButton(/^Briefing/);
+  await pressButton(/^Inspection/);
   fireEvent.press(screen.getByText('Remind me'));
   await settleApp();
 });

@@ -99,21 +99,28 @@ describe('publishing', () => {
     expect(room.streams[0].state).toBe('stopped');
   });
 
-  it('pauses in the background and resumes in the foreground', async () => {
+  it('pauses and releases its inputs in the background', async () => {
     await joinRoom();
     await goLive();
 
     await setAppState('background');
     await settleApp();
-    const inBackground = [room.streams[0].isPaused, listOpenInputs()];
+
+    expect(room.streams[0].isPaused).toBe(true);
+    expect(listOpenInputs()).toEqual([]);
+  });
+
+  it('resumes in the foreground', async () => {
+    await joinRoom();
+    await goLive();
+    await setAppState('background');
+    await settleApp();
+
     await setAppState('active');
     await settleApp();
 
-    expect(inBackground).toEqual([true, []]);
-    expect([room.streams[0].isPaused, listSentInputs()]).toEqual([
-      false,
-      ['microphone', 'environment'],
-    ]);
+    expect(room.streams[0].isPaused).toBe(false);
+    expect(listSentInputs()).toEqual(['microphone', 'environment']);
   });
 
   it.each([
