@@ -31,13 +31,16 @@ class TimedMedia:
 
 
 def probe_part(path: Path, start_time: float) -> TimedMedia:
-    entries = "format=duration:stream=codec_type,width,height"
-    command = ["ffprobe", "-v", "error", "-of", "json", "-show_entries", entries]
+    entries = "format=duration:stream=codec_type,width,height,nb_read_packets"
+    command = ["ffprobe", "-v", "error", "-of", "json", "-count_packets", "-show_entries", entries]
     report = json.loads(run_media_command([*command, *build_input_arguments(path)]))
     duration = float(report["format"].get("duration", 0))
     if duration < 1 / FRAME_RATE:
         raise UnreadableMediaError(f"{path.name} holds no media.")
-    streams = {stream["codec_type"]: stream for stream in report["streams"]}
+    # While the camera is paused, MediaMTX declares a video track that has no packets.
+    streams = {
+        stream["codec_type"]: stream for stream in report["streams"] if "nb_read_packets" in stream
+    }
     video = streams.get("video")
     size = (video["width"], video["height"]) if video else None
     return TimedMedia(path, start_time, start_time + duration, size, "audio" in streams)
@@ -57,7 +60,9 @@ def build_background_source(size: Size) -> str:
 
 def normalise_part(part: TimedMedia, size: Size, frame_count: int, output_path: Path) -> None:
     """Encode `part` at `size`, extended to `frame_count` with its last frame and silence."""
-    video_filter = f"fps={FRAME_RATE},{build_fit_filter(size)},tpad=stop=-1:stop_mode=clone"
+    # By default, `fps` drops a short last frame, which may be the only one.
+    rate_filter = f"fps={FRAME_RATE}:eof_action=pass"
+    video_filter = f"{rate_filter},{build_fit_filter(size)},tpad=stop=-1:stop_mode=clone"
     run_media_command(
         [
             *["ffmpeg", "-v", "error", *build_input_arguments(part.path)],
@@ -75,7 +80,8 @@ def normalise_part(part: TimedMedia, size: Size, frame_count: int, output_path: 
 def join_parts(parts: list[TimedMedia], output_path: Path) -> TimedMedia:
     """Keep the gaps between `parts`, so that a position in the video maps to a capture time."""
     start_time, end_time = parts[0].start_time, parts[-1].end_time
-    source_size = max(parts, key=lambda part: part.end_time - part.start_time).size
+    longest_parts = sorted(parts, key=lambda part: part.end_time - part.start_time, reverse=True)
+    source_size = next((part.size for part in longest_parts if part.size), None)
     size = source_size and scale_to_even_size(source_size, LONG_EDGE / max(source_size))
     boundary_times = [*(part.start_time for part in parts), end_time]
     boundary_frames = [round((time - start_time) * FRAME_RATE) for time in boundary_times]

@@ -103,6 +103,21 @@ async def test_publisher_that_reconnects_yields_one_video(field, session, finish
     assert list_colors(video["path"]) == ["red", "blue"]
 
 
+@pytest.mark.usefixtures("media_server")
+async def test_stream_with_a_paused_camera_is_recorded_as_sound(
+    field, host, session, session_path, job_queue, finish_recording
+):
+    stream = await create_stream(field, session)
+    async with publish_media(stream, video_seconds=0.03):
+        await host.post(f"{session_path}/recording")
+        await job_queue.run_jobs()
+        await wait_for_parts(stream)
+
+    assets = await finish_recording()
+
+    assert [list_colors(asset["path"]) for asset in assets] == [[], []]
+
+
 async def test_recording_resumes_after_the_recorder_restarts(
     field, session, recorder, finish_recording
 ):

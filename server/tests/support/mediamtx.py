@@ -62,11 +62,14 @@ async def run_media_server(monkeypatch):
 
 
 @asynccontextmanager
-async def publish_media(stream, color="red"):
-    """Send H.264 and Opus, like a phone. RTSP carries them, since ffmpeg 5 has no WHIP."""
+async def publish_media(stream, color="red", video_seconds=3600):
+    """Send H.264 and Opus, like a phone. RTSP carries them, since ffmpeg 5 has no WHIP.
+
+    After `video_seconds`, the sound continues alone.
+    """
     media_path = f"{stream['sessionId'] or 'standalone'}/{stream['id']}"
     video_arguments = [
-        *["-re", "-f", "lavfi", "-i", f"color={color}:size=320x96:rate=30"],
+        *["-re", "-f", "lavfi", "-i", f"color={color}:size=320x96:rate=30:d={video_seconds}"],
         *["-c:v", "libx264", "-preset", "ultrafast", "-tune", "zerolatency", "-g", "10"],
     ]
     process = await asyncio.create_subprocess_exec(
