@@ -87,6 +87,17 @@ async def test_results_follow_the_rename_of_an_ancestor_folder(field, folder):
     assert await search_titles(field, folder.name) == []
 
 
+async def test_folder_path_omits_a_parent_that_is_private_to_another_member(analyst, admin, folder):
+    await create_asset(
+        await create_folder(analyst.member, name="Pier", parent=folder, private=True)
+    )
+    await admin.patch(f"/folders/{folder.id}", json={"visibility": "private"})
+
+    [match] = await analyst.list_values("/search", "match", q="photo")
+
+    assert match["folderNames"] == ["Pier"]
+
+
 async def test_snippet_shows_the_match_in_a_document(field, folder):
     text = "Straße\n" * 50 + "The inspection found that erosion along the blade tip was severe."
     await create_asset(folder, kind=AssetKind.DOCUMENT, document_text=text)
