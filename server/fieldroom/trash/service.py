@@ -12,6 +12,7 @@ from fieldroom.assets.service import move_asset, publish_asset_update
 from fieldroom.assets.versions import is_in_version_stack
 from fieldroom.core.clock import get_utc_now
 from fieldroom.core.errors import ConflictError
+from fieldroom.core.limits import MAX_FOLDER_DEPTH
 from fieldroom.core.pagination import Page, PageRequest, fetch_page
 from fieldroom.core.schemas import ApiModel
 from fieldroom.folders.models import Folder, LibraryItem
@@ -22,7 +23,6 @@ from fieldroom.folders.queries import (
     is_in_subtree_of,
 )
 from fieldroom.folders.service import (
-    check_depth,
     lock_folder_tree,
     move_folder,
     publish_folder_update,
@@ -137,7 +137,7 @@ async def delete_folder(db: AsyncSession, member: Member, folder_id: UUID) -> No
 
 
 async def restore_folder(db: AsyncSession, member: Member, folder_id: UUID) -> Folder:
-    """Restore the folder with its contents, as a bin when its parent is deleted or invisible."""
+    """Restore the folder with its contents, as a bin when it cannot return to its parent."""
     await lock_folder_tree(db, member.org_id)
     folder = await get_visible_folder(db, member, folder_id, include_deleted=True)
     member.require_ownership(folder)
@@ -150,13 +150,12 @@ async def restore_folder(db: AsyncSession, member: Member, folder_id: UUID) -> F
     for model, is_in_subtree in build_subtree_conditions(folder).items():
         is_restored = is_in_subtree & (model.deletion_root_id == folder.id)
         await mark_restored(db, model, is_restored, private_owner_id)
-    if folder.parent_id and parent is None:
-        await move_folder(db, member, folder, None)
     restored_folders = await db.scalars(
         select(Folder).where(is_in_subtree_of(folder), Folder.deleted_at.is_(None))
     )
-    for restored_folder in restored_folders:
-        check_depth(restored_folder)
+    is_too_deep = any(restored.depth > MAX_FOLDER_DEPTH for restored in restored_folders)
+    if folder.parent_id and (parent is None or is_too_deep):
+        await move_folder(db, member, folder, None)
     record_activity(db, member, Action.FOLDER_RESTORED, folder.id, folder.name)
     publish_folder_update(db, folder)
     return folder

@@ -3,7 +3,13 @@ from fieldroom.core.storage import locate_asset_files
 from fieldroom.folders.models import Folder
 from fieldroom.trash.tasks import TRASH_RETENTION, purge_trash
 from tests.support.clients import get_problem
-from tests.support.factories import create_asset, create_folder, list_logged_actions, select_values
+from tests.support.factories import (
+    create_asset,
+    create_folder,
+    create_folder_chain,
+    list_logged_actions,
+    select_values,
+)
 from tests.support.library import copy_asset, post_folder
 
 
@@ -86,6 +92,17 @@ async def test_folder_with_a_deleted_parent_is_restored_as_a_bin(field, folder):
     await field.post(f"/folders/{child.id}/restore")
 
     assert await field.list_values("/folders", "id") == [str(child.id)]
+
+
+async def test_folder_that_would_nest_too_deeply_is_restored_as_a_bin(field, folder):
+    *_, destination = await create_folder_chain(field.member, 5)
+    child = await create_folder(field.member, parent=folder)
+    await field.delete(f"/folders/{child.id}")
+    await field.patch(f"/folders/{folder.id}", json={"parentId": str(destination.id)})
+
+    response = await field.post(f"/folders/{child.id}/restore")
+
+    assert response.raise_for_status().json()["depth"] == 0
 
 
 async def test_folder_with_items_of_other_members_cannot_be_deleted(field, analyst, folder):
