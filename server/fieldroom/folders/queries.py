@@ -33,11 +33,15 @@ async def get_visible_folder(
 async def fetch_path_names(
     db: AsyncSession, is_selected: ColumnElement[bool]
 ) -> dict[UUID, list[str]]:
-    """Map the id of each selected folder to the names from its bin down to itself."""
+    """Map the id of each selected folder to the names from its bin down to itself.
+
+    A private folder can be inside one that is private to another member. That name is omitted.
+    """
+    has_other_owner = AncestorFolder.private_owner_id != Folder.private_owner_id
     rows = await db.execute(
         select(Folder.id, AncestorFolder.name)
         .join(AncestorFolder, AncestorFolder.id == any_(Folder.path))
-        .where(is_selected)
+        .where(is_selected, has_other_owner.is_not(True))
         .order_by(func.cardinality(AncestorFolder.path))
     )
     path_names = defaultdict(list)

@@ -118,6 +118,7 @@ async def set_private_owner(
             is_affected &= model.deleted_at.is_(None) | (model.owner_id == private_owner_id)
         await db.execute(update(model).where(is_affected).values(private_owner_id=private_owner_id))
     folder.private_owner_id = private_owner_id
+    await reindex_folder_subtree(db, folder)
     publish_folder_update(db, folder)
 
 

@@ -4,7 +4,7 @@ from collections.abc import Iterable
 from uuid import UUID
 
 from sqlalchemy import Uuid, any_, func, literal, select, update
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.dialects.postgresql import ARRAY, TSVECTOR
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldroom.assets.models import Asset
@@ -22,10 +22,11 @@ async def build_folder_vector(db: AsyncSession, folder: Folder) -> str:
 async def reindex_folder_subtree(db: AsyncSession, folder: Folder) -> None:
     path_names = await fetch_path_names(db, is_in_subtree_of(folder))
     for folder_id, names in path_names.items():
+        vector = literal(build_label_vector(*names), TSVECTOR)
         await db.execute(
             update(Asset)
-            .filter_by(folder_id=folder_id)
-            .values(folder_vector=build_label_vector(*names))
+            .where(Asset.folder_id == folder_id, Asset.folder_vector != vector)
+            .values(folder_vector=vector)
         )
 
 

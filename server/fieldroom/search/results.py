@@ -10,7 +10,7 @@ from fieldroom.assets.models import Asset, AssetKind
 from fieldroom.assets.schemas import AssetRead
 from fieldroom.core.pagination import Page
 from fieldroom.folders.models import Folder
-from fieldroom.folders.queries import AncestorFolder, fetch_path_names
+from fieldroom.folders.queries import fetch_path_names
 from fieldroom.search.highlights import build_snippet, highlight_terms
 from fieldroom.search.schemas import SearchMatch, SearchResult, TextSegment
 
@@ -28,12 +28,7 @@ async def load_assets(db: AsyncSession, page: Page[UUID]) -> Page[AssetRead]:
 async def build_results(
     db: AsyncSession, assets: list[AssetRead], terms: list[str]
 ) -> list[SearchResult]:
-    # A private folder can be inside one that is private to another member.
-    is_ancestor_visible = AncestorFolder.private_owner_id.is_(None) | (
-        AncestorFolder.private_owner_id == Folder.private_owner_id
-    )
-    folder_ids = {asset.folder_id for asset in assets}
-    path_names = await fetch_path_names(db, Folder.id.in_(folder_ids) & is_ancestor_visible)
+    path_names = await fetch_path_names(db, Folder.id.in_({asset.folder_id for asset in assets}))
     snippets = await fetch_snippets(db, assets, terms)
     return [
         SearchResult(

@@ -98,6 +98,23 @@ async def test_folder_path_omits_a_parent_that_is_private_to_another_member(anal
     assert match["folderNames"] == ["Pier"]
 
 
+@pytest.mark.parametrize(
+    ("visibilities", "expected_count"), [(["private"], 0), (["private", "shared"], 1)]
+)
+async def test_parent_name_matches_only_while_the_parent_is_visible(
+    analyst, admin, visibilities, expected_count
+):
+    parent = await create_folder(admin.member)
+    await create_asset(await create_folder(analyst.member, parent=parent, private=True))
+
+    for visibility in visibilities:
+        await admin.patch(
+            f"/folders/{parent.id}", json={"name": "Merger", "visibility": visibility}
+        )
+
+    assert len(await analyst.list_values("/search", "id", q="merger")) == expected_count
+
+
 async def test_snippet_shows_the_match_in_a_document(field, folder):
     text = "Straße\n" * 50 + "The inspection found that erosion along the blade tip was severe."
     await create_asset(folder, kind=AssetKind.DOCUMENT, document_text=text)
