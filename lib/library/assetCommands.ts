@@ -44,7 +44,9 @@ export function moveAssets(
   return userData.runTransaction((transaction) => {
     for (const asset of sortClipsLast(assets)) {
       for (const version of listDeviceVersions(transaction, asset)) {
-        const staysOnServer = version.storage === 'server' && destination.storage === 'server';
+        // Withdrawing the upload of an original has made its queued edits local.
+        const currentStorage = transaction.data.assets.get(version.id)?.storage;
+        const staysOnServer = currentStorage === 'server' && destination.storage === 'server';
         if (staysOnServer && !findUploadError(transaction.data.outbox, version.id)) {
           transaction.updateRow('assets', version.id, changes);
         } else if (version.uploadedAt === null) {

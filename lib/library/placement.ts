@@ -19,12 +19,19 @@ export function placeAsset(
   const { id, title, tags = {} } = asset;
   const { storage, folderId } = destination;
   transaction.putRow('assets', { ...asset, storage, folderId });
-  if (storage === 'local') return;
+  if (storage === 'local') return detachFromServerOriginal(transaction, asset);
 
   if (asset.clip) enqueueClip(transaction, asset, asset.clip, destination);
   else enqueueUpload(transaction, asset, destination);
   for (const [attributeId, value] of Object.entries(tags)) {
     enqueueOperation(transaction, { type: 'tag.set', assetId: id, title, attributeId, value });
+  }
+}
+
+/** A version stack moves and is deleted as one, so it must not span both storages. */
+function detachFromServerOriginal(transaction: Transaction, { id, versionOf }: DeviceAsset): void {
+  if (versionOf && transaction.data.assets.get(versionOf)?.storage !== 'local') {
+    transaction.updateRow('assets', id, { versionOf: null, versionNumber: 1 });
   }
 }
 

@@ -8,6 +8,7 @@ import { selectDependentEntries } from '@/lib/sync/scheduling';
 import type { OutboxEntry } from '@/lib/sync/types';
 import type { Workspace } from '@/lib/workspace/Workspace';
 
+import { placeAsset } from './placement';
 import type { DeviceAsset } from './types';
 
 /** Gives up a queued write. Giving up a creation also gives up the writes that need it. */
@@ -51,11 +52,10 @@ function discardSubject(
     if (!unsentAsset) continue;
     const { assetId, title } = unsentAsset;
     enqueueOperation(transaction, { type: 'upload.cancel', assetId, title });
-    if (assetId !== excludedAssetId) {
-      transaction.updateRow('assets', assetId, {
-        storage: 'local',
-        folderId: getOrCreateLocalBin(transaction),
-      });
+    const asset = transaction.data.assets.get(assetId);
+    if (asset && assetId !== excludedAssetId) {
+      const folderId = getOrCreateLocalBin(transaction);
+      placeAsset(transaction, asset, { storage: 'local', folderId, ancestorIds: [] });
     }
   }
 }
