@@ -59,6 +59,7 @@ export function moveAssets(
           type: 'asset.update',
           asset: pickAssetFields(asset),
           changes,
+          ancestorIds: destination.ancestorIds,
         });
       }
     }
@@ -81,7 +82,8 @@ export async function copyAsset(
     versionNumber: 1,
   };
   if (destination.storage === 'server' && deviceCopy?.uploadedAt !== null) {
-    await workspace.outbox.enqueue({ type: 'asset.copy', sourceId: asset.id, copy });
+    const { ancestorIds } = destination;
+    await workspace.outbox.enqueue({ type: 'asset.copy', sourceId: asset.id, copy, ancestorIds });
   } else if (deviceCopy) {
     const deviceAsset = {
       ...deviceCopy,

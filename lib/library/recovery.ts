@@ -11,15 +11,35 @@ import type { Workspace } from '@/lib/workspace/Workspace';
 import { placeAsset } from './placement';
 import type { DeviceAsset } from './types';
 
-/** Gives up a queued write. Giving up a creation also gives up the writes that need it. */
+/** Gives up a queued write, and the writes that need it or that it would have kept private. */
 export function discardEntry({ userData }: Workspace, entry: OutboxEntry): Promise<void> {
-  const { operation } = entry;
-  return userData.runTransaction((transaction) => {
-    if (operation.type === 'upload.send') discardSubject(transaction, operation.assetId);
-    else if (operation.type.endsWith('.create')) {
-      discardSubject(transaction, describeOperation(operation).subjectId);
-    } else transaction.deleteRow('outbox', entry.id);
-  });
+  return userData.runTransaction((transaction) => removeEntry(transaction, entry));
+}
+
+function removeEntry(transaction: Transaction, { id, operation }: OutboxEntry): void {
+  if (!transaction.data.outbox.has(id)) return;
+  if (operation.type === 'upload.send') return discardSubject(transaction, operation.assetId);
+  const { subjectId } = describeOperation(operation);
+  if (operation.type.endsWith('.create') || isUnsentAssetMove(transaction, operation)) {
+    return discardSubject(transaction, subjectId);
+  }
+  if (operation.type === 'folder.update' && operation.changes.visibility === 'private') {
+    const entries = [...transaction.data.outbox.values()];
+    for (const laterEntry of entries.slice(entries.findIndex((entry) => entry.id === id) + 1)) {
+      const { dependencyIds = [] } = describeOperation(laterEntry.operation);
+      if (dependencyIds.includes(subjectId)) removeEntry(transaction, laterEntry);
+    }
+  }
+  transaction.deleteRow('outbox', id);
+}
+
+/** Without such a move, the file would be uploaded to the folder that the member took it out of. */
+function isUnsentAssetMove({ data }: Transaction, operation: Operation): boolean {
+  return (
+    operation.type === 'asset.update' &&
+    operation.changes.folderId !== undefined &&
+    data.assets.get(operation.asset.id)?.uploadedAt === null
+  );
 }
 
 /** Removes the queued upload of `asset`. The caller then moves or deletes its row. */

@@ -20,8 +20,9 @@ export type AssetChanges = Partial<
 export type AssetOperation =
   // `folderIds` is the folder and its ancestors: if making one private fails, the asset must wait.
   | { type: 'asset.create'; body: AssetCreate; folderIds: string[] }
-  | { type: 'asset.update'; asset: AssetFields; changes: AssetChanges }
-  | { type: 'asset.copy'; sourceId: string; copy: AssetFields }
+  // `ancestorIds` is the ancestors of the destination folder, for the same reason.
+  | { type: 'asset.update'; asset: AssetFields; changes: AssetChanges; ancestorIds?: string[] }
+  | { type: 'asset.copy'; sourceId: string; copy: AssetFields; ancestorIds?: string[] }
   | { type: 'asset.delete'; asset: AssetFields }
   | { type: 'asset.restore'; asset: AssetFields };
 
@@ -36,9 +37,9 @@ export const assetHandlers: OperationHandlers<AssetOperation> = {
     invalidates: [],
   },
   'asset.update': {
-    describe: ({ asset, changes }) => ({
+    describe: ({ asset, changes, ancestorIds = [] }) => ({
       subjectId: asset.id,
-      dependencyIds: [changes.folderId],
+      dependencyIds: [...ancestorIds, changes.folderId],
       label: asset.title,
     }),
     send: ({ asset, changes }, { client }) =>
@@ -46,9 +47,9 @@ export const assetHandlers: OperationHandlers<AssetOperation> = {
     invalidates: LIBRARY_QUERIES,
   },
   'asset.copy': {
-    describe: ({ sourceId, copy }) => ({
+    describe: ({ sourceId, copy, ancestorIds = [] }) => ({
       subjectId: copy.id,
-      dependencyIds: [copy.folderId, sourceId, getUploadSubjectId(sourceId)],
+      dependencyIds: [...ancestorIds, copy.folderId, sourceId, getUploadSubjectId(sourceId)],
       label: copy.title,
     }),
     send: ({ sourceId, copy: { id, folderId } }, { client }) =>
