@@ -5,6 +5,7 @@ import { deleteAssets, restoreAssets } from '@/lib/library/assetCommands';
 import { isOnlyCopy } from '@/lib/library/assetFields';
 import type { FolderTree } from '@/lib/library/FolderTree';
 import type { LibraryAsset, LibraryFolder } from '@/lib/library/types';
+import { selectVersionStack } from '@/lib/library/versions';
 import type { Workspace } from '@/lib/workspace/Workspace';
 
 /** Asks only when putting `assets` into `folder` would reveal one of them to the team. */
@@ -29,7 +30,11 @@ export async function requestAssetDeletion(
   workspace: Workspace,
   assets: LibraryAsset[],
 ): Promise<boolean> {
-  const onlyCopyCount = assets.filter(isOnlyCopy).length;
+  const deviceAssets = [...workspace.userData.getData().assets.values()];
+  // An asset is deleted with its versions, any of which may be an only copy.
+  const onlyCopyCount = assets.filter((asset) =>
+    selectVersionStack(deviceAssets, asset).some(({ uploadedAt }) => uploadedAt === null),
+  ).length;
   const isConfirmed =
     onlyCopyCount === 0 ||
     (await confirmAction({
