@@ -47,7 +47,12 @@ export function useDestination(
     (usesLastFolder && lastFolder?.storage === storage ? lastFolder : undefined) ??
     tree
       .listBins(storage)
-      .find((bin) => bin.name === defaultBin.name && bin.ownerId === workspace.userId);
+      .find(
+        (bin) =>
+          bin.name === defaultBin.name &&
+          bin.visibility === 'private' &&
+          bin.ownerId === workspace.userId,
+      );
 
   async function resolveDestination(): Promise<Destination> {
     const destination = folder
