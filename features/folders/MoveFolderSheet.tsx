@@ -46,7 +46,12 @@ export function MoveFolderSheet({ folder, storage, onClose }: MoveFolderSheetPro
     if (folder.storage === storage) {
       const becomesPrivate = isParentPrivate && folder.visibility === 'shared';
       if (becomesPrivate && !(await confirmVisibility(folder, 'private'))) return;
-      await updateFolder(workspace, folder, { parentId });
+      // The server infers `visibility`, but `discardEntry` needs it to keep later captures private.
+      await updateFolder(
+        workspace,
+        folder,
+        becomesPrivate ? { parentId, visibility: 'private' } : { parentId },
+      );
     } else if (isParentPrivate) {
       await uploadFolder(parentId, 'private');
     } else {
