@@ -1,8 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { useVideoPlayer } from 'expo-video';
+import { ActionSheetIOS } from 'react-native';
 
 import { setAppState } from '@/testing/appState';
 import { addFakeRoom } from '@/testing/fakeRoom';
+import { dropConnection } from '@/testing/FakeServer';
 import { deniedPermissions } from '@/testing/permissions';
 import { pressButton, renderApp, settleApp } from '@/testing/renderApp';
 import { TestPhone } from '@/testing/TestPhone';
@@ -97,6 +100,73 @@ describe('publishing', () => {
 
     expect([listOpenInputs(), listConnections()]).toEqual([[], []]);
     expect(room.streams[0].state).toBe('stopped');
+  });
+
+  it('releases the microphone when the member stops from the tile’s menu offline', async () => {
+    await joinRoom();
+    await pressButton('Speak');
+    await act(() => phone.setOnline(false));
+    jest
+      .spyOn(ActionSheetIOS, 'showActionSheetWithOptions')
+      .mockImplementationOnce(({ options }, onSelect) => onSelect(options.indexOf('Stop stream')));
+
+    await pressButton('Options for You');
+
+    expect(listOpenInputs()).toEqual([]);
+  });
+
+  it('tells the server of an unmute whose first request is lost', async () => {
+    await joinRoom();
+    await pressButton('Speak');
+    await pressButton('Mute');
+    phone.server.intercept = (request, forward) => {
+      if (request.method !== 'PATCH') return forward();
+      phone.server.setReachable(true);
+      return dropConnection();
+    };
+
+    await pressButton('Unmute');
+    await settleApp(2000);
+
+    expect(room.streams[0].isMuted).toBe(false);
+  });
+
+  it('shares no location while speaking after a preview with location is closed', async () => {
+    await joinRoom();
+    await pressButton('Speak');
+    await pressButton('Go live');
+    fireEvent.press(screen.getByRole('switch', { name: 'Share my location' }));
+    await settleApp();
+
+    await pressButton('Close');
+
+    expect(room.streams[0].withLocation).toBe(false);
+    expect(phone.device.location.listeners.size).toBe(0);
+  });
+
+  it('shares the location of a video stream', async () => {
+    await joinRoom();
+    await pressButton('Go live');
+    fireEvent.press(screen.getByRole('switch', { name: 'Share my location' }));
+    await settleApp();
+
+    await pressButton('Start streaming');
+
+    expect(room.streams[0].withLocation).toBe(true);
+    expect(phone.device.location.listeners.size).toBe(1);
+  });
+
+  it.each([
+    ['in a room', () => joinRoom().then(() => pressButton('Go live'))],
+    ['outside a room', () => renderApp(phone.device, '/go-live')],
+  ])('releases the camera when another screen covers the preview %s', async (_, openPreview) => {
+    await openPreview();
+    expect(listOpenInputs()).toEqual(['environment']);
+
+    act(() => router.push('/my-tasks'));
+    await settleApp();
+
+    expect(listOpenInputs()).toEqual([]);
   });
 
   it('pauses and releases its inputs in the background', async () => {

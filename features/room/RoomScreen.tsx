@@ -39,7 +39,7 @@ function Room({ session }: { session: SessionRead }): ReactNode {
   const isCameraShown = isCameraRequested && isLive;
   const publisher = usePublisher({
     sessionId: session.id,
-    isPreviewing: isCameraShown,
+    isPreviewing: isCameraShown && isFocused,
     onStartOrStop: () => setIsCameraRequested(false),
   });
   usePresence(session);

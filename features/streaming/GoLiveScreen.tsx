@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { goBack } from '@/components';
@@ -8,7 +9,7 @@ import { usePublisher } from './usePublisher';
 
 /** Goes live outside any session. */
 export function GoLiveScreen(): ReactNode {
-  const publisher = usePublisher({ isPreviewing: true });
+  const publisher = usePublisher({ isPreviewing: useIsFocused() });
   useLeaveGuard(!!publisher.stream);
   return <GoLiveView publisher={publisher} onClose={goBack} />;
 }

@@ -45,7 +45,11 @@ export function StreamTile({
     isAudible,
     isPublishing: !!publisher.stream,
   });
-  const showMenu = useStreamMenu(stream, isLocal ? null : reception);
+  const showMenu = useStreamMenu(
+    stream,
+    isLocal ? null : reception,
+    isLocal ? publisher.stopStream : undefined,
+  );
   const name = isLocal ? t('common.you') : stream.userName;
   const interruption = getInterruption(stream);
 

@@ -70,7 +70,8 @@ export function usePublisher({
   useEffect(() => link?.setTrack('video', camera?.getTracks()[0] ?? null), [link, camera]);
   useStreamSettings(
     stream?.id,
-    { isMuted, withLocation, isPaused: !isForeground },
+    // During an audio-only stream, the preview's switch applies to the video stream that follows.
+    { isMuted, withLocation: withLocation && !!stream?.hasVideo, isPaused: !isForeground },
     linkStatus.isConnected,
   );
   useStreamLocationPings(withLocation && stream?.withLocation ? stream.id : null);

@@ -6,8 +6,15 @@ import { stopStream, type StreamRead } from '@/lib/api';
 
 import type { Reception } from './useReception';
 
-/** Returns a function that shows the stream's menu. A local preview has no `reception`. */
-export function useStreamMenu(stream: StreamRead, reception: Reception | null): () => void {
+/**
+ * Returns a function that shows the stream's menu. The stream that this phone publishes has no
+ * `reception`, and has `stopPublishing`, which needs no connection.
+ */
+export function useStreamMenu(
+  stream: StreamRead,
+  reception: Reception | null,
+  stopPublishing?: () => void,
+): () => void {
   const { t } = useTranslation();
   const { client, userId } = useWorkspace();
   const showMenu = useActionMenu();
@@ -19,6 +26,7 @@ export function useStreamMenu(stream: StreamRead, reception: Reception | null): 
     icon: 'stop-circle-outline',
     destructive: true,
     async onPress() {
+      if (stopPublishing) return stopPublishing();
       const isConfirmed =
         isOwn ||
         (await confirmAction({
