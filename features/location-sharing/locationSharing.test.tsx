@@ -3,7 +3,8 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { WorkspaceContext } from '@/features/workspace';
 import { setAppState } from '@/testing/appState';
-import { respondWithJson } from '@/testing/FakeServer';
+import { addFakeRoom } from '@/testing/fakeRoom';
+import { respondWithError, respondWithJson } from '@/testing/FakeServer';
 import { deniedPermissions } from '@/testing/permissions';
 import { settleApp } from '@/testing/renderApp';
 import { TestPhone } from '@/testing/TestPhone';
@@ -123,6 +124,22 @@ it.each(['active', 'background'])(
     expect(phone.server.listRequests('POST', '/locations')).toMatchObject(
       Array(2).fill({ body: { streamId: 'stream-1' } }),
     );
+  },
+);
+
+it.each([
+  ['stops', 'has ended', new Date().toISOString(), 0],
+  ['continues', 'is running', null, 1],
+])(
+  '%s watching the position after a refused ping of a stream that %s',
+  async (_action, _state, endedAt, expectedListenerCount) => {
+    const stream = addFakeRoom(phone.server).addStream({ endedAt });
+    phone.server.addRoute('POST /locations', () => respondWithError(403, 'location_not_shared'));
+    await renderSharing(stream.id);
+
+    await emitFixes(FIX_INTERVAL_MS);
+
+    expect(phone.device.location.listeners.size).toBe(expectedListenerCount);
   },
 );
 

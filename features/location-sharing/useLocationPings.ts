@@ -3,9 +3,10 @@ import { useEffect } from 'react';
 import { create } from 'zustand';
 
 import { useWorkspace } from '@/features/workspace';
-import { createPing, type PingCreate } from '@/lib/api';
+import { createPing, getStream, type PingCreate } from '@/lib/api';
 import { type PositionListener, subscribeToPosition } from '@/lib/device/location';
 import { useDevicePermission } from '@/lib/device/useDevicePermission';
+import { getErrorCode } from '@/lib/errors';
 import { useIsForeground } from '@/lib/useIsForeground';
 
 import { useLocationSharing } from './useLocationSharing';
@@ -56,6 +57,12 @@ export function useStreamLocationPings(streamId: string | null): void {
   useEffect(() => {
     if (!streamId) return;
     const notification = { title: t('map.streamNoticeTitle'), body: t('map.streamNoticeBody') };
+    // In the background, the event that ends the stream may never cause a render.
+    async function stopIfStreamEnded(error: unknown, id: string): Promise<void> {
+      if (getErrorCode(error) !== 'location_not_shared') return;
+      const { data: stream } = await getStream({ client, path: { stream_id: id } });
+      if (stream.endedAt) unsubscribe();
+    }
     const unsubscribe = subscribeToPosition(
       {
         watchPosition: (listener) =>
@@ -63,7 +70,11 @@ export function useStreamLocationPings(streamId: string | null): void {
       },
       // A failed ping is not retried, since the next one replaces it.
       throttlePings((ping) =>
-        Promise.allSettled([createPing({ client, body: { ...ping, streamId } })]),
+        Promise.allSettled([
+          createPing({ client, body: { ...ping, streamId } }).catch((error: unknown) =>
+            stopIfStreamEnded(error, streamId),
+          ),
+        ]),
       ),
     );
     useIsStreamPinging.setState(true, true);
