@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 
+import { FakeLibraryServer } from '@/testing/FakeLibraryServer';
 import { buildLiveSession } from '@/testing/fakeRoom';
 import { respondWithPage } from '@/testing/FakeServer';
 import { pressButton, renderApp, settleApp } from '@/testing/renderApp';
@@ -46,4 +47,18 @@ it('cancels the reminder of a cancelled session', async () => {
   await replaceSessions([]);
 
   expect(phone.device.reminders.cancelReminder).toHaveBeenCalled();
+});
+
+it('cancels the reminder at sign-out', async () => {
+  await act(() => phone.workspace.auth.signOut());
+  await settleApp();
+
+  expect(phone.device.reminders.cancelReminder).toHaveBeenCalledWith(sessions[0].id);
+});
+
+it('keeps the reminder after a switch to another server', async () => {
+  await act(() => phone.signIn(new FakeLibraryServer()));
+  await settleApp();
+
+  expect(phone.device.reminders.cancelReminder).not.toHaveBeenCalled();
 });

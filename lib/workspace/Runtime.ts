@@ -11,7 +11,7 @@ import { openPersistedStore } from '@/lib/storage/persistedStore';
 import { clearQueryCache } from '@/lib/storage/queryCache';
 import { UserDataStore } from '@/lib/storage/UserDataStore';
 
-import { findIdentity } from './identity';
+import { findIdentity, listScopes } from './identity';
 import { DEFAULT_PREFERENCES } from './preferences';
 import { ServerRegistry } from './ServerRegistry';
 import { Workspace } from './Workspace';
@@ -39,6 +39,13 @@ export class Runtime {
     const runtime = new Runtime(device, database, servers);
     await runtime.updateWorkspace();
     servers.store.subscribe(() => void runtime.updateWorkspace());
+    servers.store.subscribe((current, previous) => {
+      const scopes = current.servers.flatMap(listScopes);
+      const closedScopes = previous.servers
+        .flatMap(listScopes)
+        .filter((scope) => !scopes.includes(scope));
+      void Promise.allSettled(closedScopes.map((scope) => runtime.cancelReminders(scope)));
+    });
     return runtime;
   }
 
@@ -65,6 +72,14 @@ export class Runtime {
     for (const file of cameraFiles.filter(({ uri }) => !sourceUris.includes(uri))) {
       const [result] = await Promise.allSettled([recoverCapture(workspace, file)]);
       if (result.status === 'fulfilled') workspace.lastRecoveredAssetId.setState(result.value);
+    }
+  }
+
+  /** A reminder shows its session's title. The choices stay stored for the next sign-in. */
+  private async cancelReminders(scope: string): Promise<void> {
+    const preferences = await openPersistedStore(`preferences/${scope}`, DEFAULT_PREFERENCES);
+    for (const sessionId of preferences.getState().remindedSessionIds) {
+      await this.device.reminders.cancelReminder(sessionId);
     }
   }
 

@@ -24,6 +24,10 @@ export interface Identity {
   userId: string;
 }
 
+function buildScope(serverId: string, orgId: string, userId: string): string {
+  return `${serverId}/${orgId}/${userId}`;
+}
+
 export function findOrganisation(server: Server | undefined): OrganisationRead | undefined {
   return server?.account?.organisations.find(({ id }) => id === server.account?.orgId);
 }
@@ -33,5 +37,13 @@ export function findIdentity(server: Server | undefined): Identity | null {
   const orgId = findOrganisation(server)?.id;
   if (!server?.account || !orgId) return null;
   const { userId } = server.account;
-  return { scope: `${server.id}/${orgId}/${userId}`, baseUrl: server.baseUrl, orgId, userId };
+  return { scope: buildScope(server.id, orgId, userId), baseUrl: server.baseUrl, orgId, userId };
+}
+
+/** Returns the scope of each organisation of the account that is signed in to `server`. */
+export function listScopes({ id, account }: Server): string[] {
+  return (
+    account?.organisations.map((organisation) => buildScope(id, organisation.id, account.userId)) ??
+    []
+  );
 }
