@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeDevice } from '@/testing/fakeDevice';
@@ -40,6 +41,19 @@ it('reports an address that serves another product', async () => {
   expect(screen.getByText('There is no Fieldroom server at this address.')).toBeOnTheScreen();
 });
 
+it('deletes the chat drafts of a removed server', async () => {
+  const phone = await TestPhone.start();
+  const { preferences, scope } = phone.workspace;
+  preferences.setState({ draftsByChannelId: { channel: 'The gate code is 4711' } });
+  await renderApp(phone.device, '/servers');
+
+  await pressButton('Remove');
+  await pressButton('Remove');
+
+  expect(screen.getByText('No servers yet')).toBeOnTheScreen();
+  expect(await AsyncStorage.getItem(`preferences/${scope}`)).toBeNull();
+});
+
 it('counts the unsent items before a server is removed', async () => {
   const phone = await TestPhone.start();
   await phone.setOnline(false);
@@ -50,4 +64,6 @@ it('counts the unsent items before a server is removed', async () => {
   await pressButton('Remove');
 
   expect(screen.getByText(/^2 local or unsent items/)).toBeOnTheScreen();
+  // The dialog's store is global, so an open dialog would reach the next test.
+  await pressButton('Cancel');
 });

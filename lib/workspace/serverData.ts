@@ -1,3 +1,5 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import type { FileStore } from '@/lib/device/files';
 import { listFilePaths } from '@/lib/library/DeviceFiles';
 import type { DeviceAsset } from '@/lib/library/types';
@@ -39,4 +41,7 @@ export async function deleteServerData(
     ]),
   );
   for (const path of assets.flatMap(listFilePaths)) await files.deleteFile(path);
+  for (const key of await AsyncStorage.getAllKeys()) {
+    if (key.startsWith(`preferences/${serverId}/`)) await AsyncStorage.removeItem(key);
+  }
 }
