@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 
 import { respondWithPage } from '@/testing/FakeServer';
-import { renderApp } from '@/testing/renderApp';
+import { renderApp, settleApp } from '@/testing/renderApp';
 import { TestPhone } from '@/testing/TestPhone';
 
 let phone: TestPhone;
@@ -57,4 +57,20 @@ it('gives each day of upcoming events one heading', async () => {
 
   expect(screen.getAllByRole('heading', { name: 'Today' })).toHaveLength(1);
   expect(screen.getAllByRole('heading', { name: 'Tomorrow' })).toHaveLength(1);
+});
+
+it('shows the tasks that a role change makes visible', async () => {
+  await renderApp(phone.device, '/plan');
+  serveItems('/tasks', [{ due: '2027-03-10', status: 'open', assigneeId: null }]);
+
+  act(() =>
+    phone.server.publishEvent({
+      type: 'member.updated',
+      userId: phone.server.userId,
+      role: 'analyst',
+    }),
+  );
+  await settleApp();
+
+  expect(screen.getByRole('button', { name: 'Start Survey' })).toBeOnTheScreen();
 });

@@ -46,6 +46,7 @@ export const QUERIES_BY_EVENT: Partial<Record<ServerEvent['type'], QueryName[]>>
     'listInvitations',
     'listMembers',
     'listOrganisations',
+    'listTasks',
     ...CHANNEL_QUERIES,
     ...LIBRARY_QUERIES,
   ],
