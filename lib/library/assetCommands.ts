@@ -9,7 +9,7 @@ import { pickAssetFields } from './assetFields';
 import { downloadDeviceCopy } from './deviceCopies';
 import { placeAsset, sortClipsLast } from './placement';
 import { withdrawUpload } from './recovery';
-import type { Destination, DeviceAsset, LibraryAsset } from './types';
+import type { AssetFields, Destination, DeviceAsset, LibraryAsset } from './types';
 import { findUploadError } from './uploadStatus';
 import { selectVersionStack } from './versions';
 
@@ -34,13 +34,25 @@ export function updateAsset(
   });
 }
 
+function enqueueMove(
+  transaction: Transaction,
+  asset: AssetFields,
+  { folderId, ancestorIds }: Destination,
+): void {
+  enqueueOperation(transaction, {
+    type: 'asset.update',
+    asset: pickAssetFields(asset),
+    changes: { folderId },
+    ancestorIds,
+  });
+}
+
 /** Moves each asset with its versions. Only an asset that is not uploaded can become local. */
 export function moveAssets(
   { userData }: Workspace,
   assets: LibraryAsset[],
   destination: Destination,
 ): Promise<void> {
-  const changes = { folderId: destination.folderId };
   return userData.runTransaction((transaction) => {
     for (const asset of sortClipsLast(assets)) {
       for (const version of listDeviceVersions(transaction, asset)) {
@@ -48,19 +60,17 @@ export function moveAssets(
         const currentStorage = transaction.data.assets.get(version.id)?.storage;
         const staysOnServer = currentStorage === 'server' && destination.storage === 'server';
         if (staysOnServer && !findUploadError(transaction.data.outbox, version.id)) {
-          transaction.updateRow('assets', version.id, changes);
+          transaction.updateRow('assets', version.id, { folderId: destination.folderId });
+          // An upload waits only for the moves of its own asset.
+          const needsOwnMove = version.id !== asset.id && version.uploadedAt === null;
+          if (needsOwnMove) enqueueMove(transaction, version, destination);
         } else if (version.uploadedAt === null) {
           withdrawUpload(transaction, version);
           placeAsset(transaction, version, destination);
         }
       }
       if (asset.storage === 'server' && destination.storage === 'server') {
-        enqueueOperation(transaction, {
-          type: 'asset.update',
-          asset: pickAssetFields(asset),
-          changes,
-          ancestorIds: destination.ancestorIds,
-        });
+        enqueueMove(transaction, asset, destination);
       }
     }
   });

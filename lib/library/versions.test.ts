@@ -1,3 +1,4 @@
+import { respondWithProblem } from '@/testing/FakeServer';
 import { advanceTime, TestPhone, toDestination } from '@/testing/TestPhone';
 
 import { deleteAssets, moveAssets } from './assetCommands';
@@ -32,6 +33,18 @@ it('uploads the edit when a failed version stack moves to another folder', async
     versionOf: originalId,
     uploadState: 'done',
   });
+});
+
+it('sends no bytes of an original while the move of its version stack is refused', async () => {
+  await phone.setOnline(false);
+  originalId = await phone.addPhoto();
+  const privateFolder = phone.server.addFolder({ visibility: 'private' });
+  await moveAsset(await addEdit(), privateFolder);
+  phone.server.addRoute('PATCH /assets/:id', () => respondWithProblem(404, 'folder_not_found'));
+
+  await phone.setOnline(true);
+
+  expect(phone.server.listRequests('POST', '/upload')).toEqual([]);
 });
 
 it('keeps the version stack when the upload of its original is stopped', async () => {
