@@ -77,6 +77,8 @@ def serve_api(
             log_config=None,
             access_log=False,
             timeout_graceful_shutdown=10,
+            # Above the idle timeouts of clients and proxies, or a request can race the close.
+            timeout_keep_alive=75,
             ws_max_size=MAX_SOCKET_FRAME_BYTES,
             ws_per_message_deflate=False,
         )
