@@ -3,9 +3,7 @@ import { useEffect } from 'react';
 
 import { useIsOnline, useWorkspace } from '@/features/workspace';
 import { type StreamUpdate, updateStream } from '@/lib/api';
-import { isRejection } from '@/lib/api/errors';
-
-const MAX_RETRY_COUNT = 2;
+import { shouldRetryRequest } from '@/lib/workspace/queryClient';
 
 /** Sends the publisher's settings to the server in order, and again after each reconnection. */
 export function useStreamSettings(
@@ -19,7 +17,7 @@ export function useStreamSettings(
     scope: { id: 'stream-settings' },
     mutationFn: ({ id, ...body }: StreamUpdate & { id: string }) =>
       updateStream({ client, path: { stream_id: id }, body }),
-    retry: (failureCount, error) => !isRejection(error) && failureCount < MAX_RETRY_COUNT,
+    retry: shouldRetryRequest,
   });
 
   useEffect(() => {

@@ -6,6 +6,10 @@ import { getErrorCode } from '@/lib/errors';
 const STALE_TIME_MS = 60_000;
 const MAX_RETRY_COUNT = 2;
 
+export function shouldRetryRequest(failureCount: number, error: Error): boolean {
+  return !isRejection(error) && failureCount < MAX_RETRY_COUNT;
+}
+
 export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
@@ -14,7 +18,7 @@ export function createQueryClient(): QueryClient {
         staleTime: STALE_TIME_MS,
         // Anything fetched may be needed offline.
         gcTime: Infinity,
-        retry: (failureCount, error) => !isRejection(error) && failureCount < MAX_RETRY_COUNT,
+        retry: shouldRetryRequest,
       },
       // A write outside the outbox fails at once when offline instead of being paused.
       mutations: { networkMode: 'always' },
