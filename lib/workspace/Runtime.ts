@@ -7,12 +7,11 @@ import { recoverCapture } from '@/lib/library/recoverCapture';
 import { cleanTemporaryFiles, listSourceUris } from '@/lib/library/temporaryFiles';
 import { SerialQueue } from '@/lib/SerialQueue';
 import { Database } from '@/lib/storage/Database';
-import { openPersistedStore } from '@/lib/storage/persistedStore';
 import { clearQueryCache } from '@/lib/storage/queryCache';
 import { UserDataStore } from '@/lib/storage/UserDataStore';
 
 import { findIdentity, listScopes } from './identity';
-import { DEFAULT_PREFERENCES } from './preferences';
+import { openPreferences } from './preferences';
 import { ServerRegistry } from './ServerRegistry';
 import { Workspace } from './Workspace';
 
@@ -77,7 +76,7 @@ export class Runtime {
 
   /** A reminder shows its session's title. The choices stay stored for the next sign-in. */
   private async cancelReminders(scope: string): Promise<void> {
-    const preferences = await openPersistedStore(`preferences/${scope}`, DEFAULT_PREFERENCES);
+    const preferences = await openPreferences(scope);
     for (const sessionId of preferences.getState().remindedSessionIds) {
       await this.device.reminders.cancelReminder(sessionId);
     }
@@ -104,7 +103,7 @@ export class Runtime {
     const userData =
       this.userDataByScope.get(scope) ?? (await UserDataStore.open(this.database, scope));
     this.userDataByScope.set(scope, userData);
-    const preferences = await openPersistedStore(`preferences/${scope}`, DEFAULT_PREFERENCES);
+    const preferences = await openPreferences(scope);
     const workspace = new Workspace(
       identity,
       this.device,

@@ -1,4 +1,10 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { StoreApi } from 'zustand/vanilla';
+
 import type { Storage } from '@/lib/library/types';
+import { openPersistedStore } from '@/lib/storage/persistedStore';
+
+const KEY_PREFIX = 'preferences/';
 
 /** A member's settings on this phone. */
 export interface Preferences {
@@ -14,7 +20,7 @@ export interface Preferences {
   remindedSessionIds: string[];
 }
 
-export const DEFAULT_PREFERENCES: Preferences = {
+const DEFAULT_PREFERENCES: Preferences = {
   isWifiOnly: false,
   storage: 'server',
   lastFolderIds: {},
@@ -22,3 +28,13 @@ export const DEFAULT_PREFERENCES: Preferences = {
   recentSearches: [],
   remindedSessionIds: [],
 };
+
+export function openPreferences(scope: string): Promise<StoreApi<Preferences>> {
+  return openPersistedStore(`${KEY_PREFIX}${scope}`, DEFAULT_PREFERENCES);
+}
+
+export async function deleteServerPreferences(serverId: string): Promise<void> {
+  for (const key of await AsyncStorage.getAllKeys()) {
+    if (key.startsWith(`${KEY_PREFIX}${serverId}/`)) await AsyncStorage.removeItem(key);
+  }
+}

@@ -1,11 +1,11 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-
 import type { FileStore } from '@/lib/device/files';
 import { listFilePaths } from '@/lib/library/DeviceFiles';
 import type { DeviceAsset } from '@/lib/library/types';
 import type { Database, Statement } from '@/lib/storage/Database';
 import { selectUnsentItems } from '@/lib/sync/entries';
 import type { OutboxEntry } from '@/lib/sync/types';
+
+import { deleteServerPreferences } from './preferences';
 
 async function readServerRows<Row>(
   database: Database,
@@ -41,7 +41,5 @@ export async function deleteServerData(
     ]),
   );
   for (const path of assets.flatMap(listFilePaths)) await files.deleteFile(path);
-  for (const key of await AsyncStorage.getAllKeys()) {
-    if (key.startsWith(`preferences/${serverId}/`)) await AsyncStorage.removeItem(key);
-  }
+  await deleteServerPreferences(serverId);
 }
