@@ -87,9 +87,11 @@ async def move_folder(
         if descendant.deleted_at is None:
             check_depth(descendant)
     folder.parent_id = parent_id
-    await reindex_folder_subtree(db, folder)
     if parent and parent.private_owner_id and folder.visibility is Visibility.SHARED:
+        # This also reindexes the subtree.
         await set_private_owner(db, member, folder, parent.private_owner_id)
+    else:
+        await reindex_folder_subtree(db, folder)
     record_activity(db, member, Action.FOLDER_MOVED, folder.id, folder.name)
 
 
