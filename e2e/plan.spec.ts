@@ -16,7 +16,9 @@ test('an event created in the calendar reaches a colleague', async ({ openApp })
   await pressButton(analyst, 'Use 14:00');
   await pressButton(analyst, 'Save');
 
-  await expect(findButton(host, new RegExp(`^${title}`))).toContainText('Until 15:00');
+  const details = findButton(host, new RegExp(`^${title}`));
+  await expect(details).toContainText('Until 15:00');
+  await expect(details.locator('..')).toContainText(`14:00${title}`);
 });
 
 // New York's clocks go forward on 14 March 2027, so the event ends there at midnight exactly.
