@@ -7,16 +7,14 @@ test('Sound mutes and restores a voice over WebRTC and HLS', async ({ openApp, s
   const listener = await openApp('analyst', session.path);
   const downlink = await observePeerConnection(listener);
   const soundSwitch = listener.getByRole('switch', { name: 'Sound' });
-  const isAudible = async () =>
-    (await downlink.readStats()).some((entry) => entry.totalAudioEnergy > 0.001);
   await pressButton(speaker, 'Speak');
 
   await test.step('WebRTC', async () => {
-    await expect.poll(isAudible).toBe(true);
+    await expect.poll(downlink.isAudible).toBe(true);
     await soundSwitch.uncheck();
-    await expect.poll(isAudible).toBe(false);
+    await expect.poll(downlink.isAudible).toBe(false);
     await soundSwitch.check();
-    await expect.poll(isAudible).toBe(true);
+    await expect.poll(downlink.isAudible).toBe(true);
   });
 
   await test.step('HLS', async () => {

@@ -167,19 +167,17 @@ test('a voice is heard over loopback on another tab, and again after an outage',
   const speaker = await openApp('field', session.path);
   const listener = await openApp('analyst', session.path);
   const [uplink, downlink] = await Promise.all([speaker, listener].map(observePeerConnection));
-  const isAudible = async () =>
-    (await downlink.readStats()).some((entry) => entry.totalAudioEnergy > 0.001);
   await pressButton(speaker, 'Speak');
-  await expect.poll(isAudible).toBe(true);
+  await expect.poll(downlink.isAudible).toBe(true);
 
   const reconnectServer = await disconnectServer(speaker, apiUrl);
   await uplink.closeConnection();
   await expect(findButton(listener, 'Freya Murray · Reconnecting…')).toBeVisible();
-  await expect.poll(isAudible).toBe(false);
+  await expect.poll(downlink.isAudible).toBe(false);
   await openTab(listener, 'Chat');
   await reconnectServer();
 
-  await expect.poll(isAudible).toBe(true);
+  await expect.poll(downlink.isAudible).toBe(true);
   const addresses = (await downlink.readStats())
     .flatMap((entry) => entry.address || [])
     .filter((address) => !UNSPECIFIED_ADDRESSES.includes(address));

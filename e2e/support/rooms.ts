@@ -120,9 +120,11 @@ export async function observePeerConnection(page: Page) {
     };
     return opened;
   });
+  const readStats = () =>
+    connections.evaluate(async ([newest]) => [...((await newest?.getStats())?.values() ?? [])]);
   return {
-    readStats: () =>
-      connections.evaluate(async ([newest]) => [...((await newest?.getStats())?.values() ?? [])]),
+    readStats,
+    isAudible: async () => (await readStats()).some((entry) => entry.totalAudioEnergy > 0.001),
     closeConnection: () =>
       connections.evaluate(([newest]) => {
         newest.close();
